@@ -1,0 +1,16 @@
+// Paths are relative to the document directory, whose absolute location changes on iOS updates.
+
+export const PHOTO_DIRECTORY = 'photos';
+export const THUMBNAIL_DIRECTORY = 'thumbnails';
+export const BACKUP_DIRECTORY = 'backups';
+export const SNAPSHOT_DIRECTORY = 'snapshots';
+export const EXPORT_DIRECTORY = 'exports';
+export const TEMPORARY_DIRECTORY = 'temporary';
+
+export function getPhotoPath(fileName) {
+  return `${PHOTO_DIRECTORY}/${fileName}`;
+}
+
+export function getThumbnailPath(fileName) {
+  return `${THUMBNAIL_DIRECTORY}/${fileName}`;
+}
