@@ -1,0 +1,77 @@
+import { Paths } from 'expo-file-system';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+import { AppError } from '../models/AppError.js';
+import { isStorageFull } from './fileErrors.js';
+import { files } from './files.js';
+import { imageResizer } from './imageResizer.js';
+import { isCompleteJpeg } from './isCompleteJpeg.js';
+import { parseExifTime } from './parseExifTime.js';
+
+// At quality 1 the picker copies the original bytes instead of encoding them again.
+const PICKER_OPTIONS = { mediaTypes: ['images'], quality: 1, exif: true };
+
+function toAsset({ uri, width, height, exif }) {
+  return { uri, width, height, takenAt: parseExifTime(exif) };
+}
+
+function getErrorCode(error) {
+  // Up to Android 9, the launch itself asks for the storage permission that the camera needs.
+  if (error.code === 'ERR_USER_REJECTED_PERMISSIONS') return 'CAMERA_DENIED';
+  return isStorageFull(error) ? 'STORAGE_FULL' : 'PICKER_FAILED';
+}
+
+async function launchPicker(launch, options) {
+  try {
+    const result = await launch({ ...PICKER_OPTIONS, ...options });
+    return result.canceled ? [] : result.assets.map(toAsset);
+  } catch (cause) {
+    throw new AppError(getErrorCode(cause), `The image picker failed: ${cause.message}`, { cause });
+  }
+}
+
+/** After a low-memory kill there is no pending result, but the camera has written its file. */
+async function findCachedPhoto(launchedAt) {
+  const directoryUri = `${Paths.cache.uri}ImagePicker/`;
+  // Some file systems keep modification times in whole seconds.
+  const earliestTime = Math.floor(launchedAt / 1000) * 1000;
+  const newestPhoto = files
+    .list(directoryUri)
+    .map((name) => directoryUri + name)
+    .map((uri) => ({ uri, modifiedTime: files.getModifiedTime(uri) }))
+    .filter(({ modifiedTime }) => modifiedTime >= earliestTime)
+    .sort((first, second) => second.modifiedTime - first.modifiedTime)
+    .find(({ uri }) => isCompleteJpeg(uri));
+  if (!newestPhoto) return null;
+
+  const { uri, modifiedTime } = newestPhoto;
+  const dimensions = await imageResizer.getDimensions(uri);
+  return { uri, ...dimensions, takenAt: new Date(modifiedTime).toISOString() };
+}
+
+export const imagePicker = {
+  async takePhoto() {
+    const { granted } = await requestCameraPermissionsAsync();
+    if (!granted) throw new AppError('CAMERA_DENIED', 'Camera permission is denied');
+    const [asset = null] = await launchPicker(launchCameraAsync);
+    return asset;
+  },
+
+  // The system's photo picker needs no permission.
+  pickPhotos: () =>
+    launchPicker(launchImageLibraryAsync, {
+      allowsMultipleSelection: true,
+      orderedSelection: true,
+    }),
+
+  async findInterruptedPhoto(launchedAt) {
+    // A pending result that cannot be read can still have its file in the cache.
+    const pendingResult = await getPendingResultAsync().catch(() => null);
+    const pendingAsset = pendingResult?.assets?.[0];
+    return pendingAsset ? toAsset(pendingAsset) : findCachedPhoto(launchedAt);
+  },
+};
