@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { AppError } from '../models/AppError.js';
+import { yieldToInterface } from '../storage/createYielder.js';
 import { createReadError, createWriteError } from './fileErrors.js';
 import { createParentDirectory, getFile, getUri, isAbsoluteUri, isContentUri } from './fileUris.js';
 import { openFileReader } from './openFileReader.js';
@@ -50,7 +51,7 @@ async function copyInChunks(from, to) {
     writer = openFileWriter(to);
     for (let offset = 0; offset < reader.size; offset += COPY_CHUNK_SIZE) {
       writer.write(reader.read(offset, Math.min(COPY_CHUNK_SIZE, reader.size - offset)));
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToInterface();
     }
   } finally {
     reader.close();

@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { AppError } from '../models/AppError.js';
+import { createTaskQueue } from '../models/createTaskQueue.js';
 import { createWriteError } from './fileErrors.js';
 import { files } from './files.js';
 import { isCompleteJpeg } from './isCompleteJpeg.js';
@@ -7,14 +8,14 @@ import { isCompleteJpeg } from './isCompleteJpeg.js';
 const CONVERSION_QUALITY = 0.95;
 const THUMBNAIL_QUALITY = 0.8;
 
-let lastOperation = Promise.resolve();
+const enqueue = createTaskQueue();
 
 /**
  * Runs `operation(image, resize)` on the decoded image, then releases every bitmap. Operations run
  * one at a time, because a 50-megapixel bitmap takes 200 MB.
  */
 function withDecodedImage(uri, operation) {
-  const result = lastOperation.then(async () => {
+  return enqueue(async () => {
     const context = ImageManipulator.manipulate(uri);
     const references = [context];
 
@@ -39,8 +40,6 @@ function withDecodedImage(uri, operation) {
       references.forEach((reference) => reference.release());
     }
   });
-  lastOperation = result.catch(() => {});
-  return result;
 }
 
 async function saveJpeg(image, quality) {

@@ -46,6 +46,8 @@ export function createMemoryVolume({ entries = new Map(), onChange = () => {} } 
         .map((uri) => uri.slice(directoryUri.length))
         .filter((name) => !name.includes('/')),
     read: (uri, offset, length) => entries.get(uri).bytes.slice(offset, offset + length),
+    /** Keeps `bytes` without copying, so that several files can share one array. */
+    store: setEntry,
     truncate: (uri) => setEntry(uri, new Uint8Array(0)),
     append,
     rename(sourceUri, targetUri) {

@@ -1,0 +1,19 @@
+// A phone draws no focus outline, and its scroll bars take no width. Other controls keep the
+// outline for keyboard users.
+const PAGE_STYLE = `
+  input:focus, textarea:focus, select:focus { outline: none; }
+  * { scrollbar-width: none; }`;
+
+// The phone needs this property; react-native-web reports it and drops it.
+const DIRECTION_WARNING = /Invalid style property of 'direction'/;
+
+export function adaptPage() {
+  const style = document.createElement('style');
+  style.textContent = PAGE_STYLE;
+  document.head.append(style);
+
+  const logError = console.error;
+  console.error = (...args) => {
+    if (!DIRECTION_WARNING.test(args[0])) logError(...args);
+  };
+}

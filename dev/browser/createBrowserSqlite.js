@@ -1,0 +1,33 @@
+import { deleteDatabaseAsync } from 'expo-sqlite';
+import { DATABASE_NAME } from '../../src/services/sqlite.js';
+
+/** The real adapter, which works in a browser apart from moveAside, with two simulated faults. */
+export function createBrowserSqlite(deviceSqlite) {
+  let isWriteFailing = false;
+  let isCorrupt = false;
+
+  return {
+    async open() {
+      const connection = await deviceSqlite.open();
+      return {
+        ...connection,
+        async getAll(sql, params) {
+          if (isCorrupt) throw new Error('database disk image is malformed');
+          return connection.getAll(sql, params);
+        },
+        async run(sql, params) {
+          if (isWriteFailing) throw new Error('database or disk is full');
+          return connection.run(sql, params);
+        },
+      };
+    },
+    // A browser cannot rename the database file.
+    async moveAside() {
+      await deleteDatabaseAsync(DATABASE_NAME);
+      isCorrupt = false;
+    },
+
+    failWrites: (isFailing = true) => void (isWriteFailing = isFailing),
+    corrupt: () => void (isCorrupt = true),
+  };
+}

@@ -1,0 +1,6 @@
+export function downloadFile({ fileName, mimeType, bytes }) {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
+  link.download = fileName;
+  link.click();
+}

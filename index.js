@@ -1,0 +1,9 @@
+import { registerRootComponent } from 'expo';
+import { App } from './App.js';
+import { createDeviceServices } from './src/services/createDeviceServices.js';
+
+const services = createDeviceServices();
+
+registerRootComponent(function Root() {
+  return <App services={services} />;
+});

@@ -1,0 +1,43 @@
+import { mkdir } from 'node:fs/promises';
+import path from 'node:path';
+
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+
+const VIEWPORTS = [{ width: 320, height: 640 }, PHONE_VIEWPORT, { width: 1080, height: 810 }];
+const COLOR_SCHEMES = ['light', 'dark'];
+
+// Lists measure their rows again after a resize, and sheets animate.
+const LAYOUT_DELAY_MS = 350;
+
+async function writeContactSheet(browser, images, sheetPath) {
+  const page = await browser.newPage({ viewport: { width: 100, height: 100 } });
+  await page.setContent(`
+    <body style="display: grid; grid-template-columns: repeat(${VIEWPORTS.length}, max-content);
+                 gap: 16px; width: max-content; margin: 0; padding: 16px; background: #888">
+      ${images.map((image) => `<img src="data:image/png;base64,${image.toString('base64')}">`).join('')}
+    </body>`);
+  await page.screenshot({ path: sheetPath, fullPage: true });
+  await page.close();
+}
+
+/**
+ * Captures the page's current state in each colour scheme and viewport, to `<outputPath>/`, and
+ * the contact sheet to `<outputPath>.png`. `height` replaces the viewports' height.
+ */
+export async function captureVariants(page, outputPath, { height } = {}) {
+  await mkdir(outputPath, { recursive: true });
+  await page.mouse.move(0, 0);
+  const images = [];
+  for (const colorScheme of COLOR_SCHEMES) {
+    await page.emulateMedia({ colorScheme });
+    for (const viewport of VIEWPORTS) {
+      await page.setViewportSize({ width: viewport.width, height: height ?? viewport.height });
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
+      const imagePath = path.join(outputPath, `${colorScheme}-${viewport.width}.png`);
+      images.push(await page.screenshot({ path: imagePath }));
+    }
+  }
+  await page.emulateMedia({ colorScheme: 'light' });
+  await page.setViewportSize(PHONE_VIEWPORT);
+  await writeContactSheet(page.context().browser(), images, `${outputPath}.png`);
+}
