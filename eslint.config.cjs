@@ -2,7 +2,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const globals = require('globals');
 
-// A directory imports only from its own layer and the layers below it.
+// A directory imports only from its own layer and the layers below it, and the route names.
 const LAYERS = [
   ['navigation'],
   ['screens'],
@@ -20,6 +20,7 @@ const toSourcePaths = (directories) => directories.map((directory) => `./src/${d
 const layerZones = LAYERS.map((layer, index) => ({
   target: toSourcePaths(layer),
   from: toSourcePaths([...LAYERS.slice(0, index).flat(), 'services']),
+  except: ['./routes.js'],
 }));
 
 const MISSING_IN_HERMES = 'Hermes does not implement this.';

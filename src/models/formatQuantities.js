@@ -13,3 +13,8 @@ export function formatByteSize(sizeBytes) {
   if (sizeBytes >= 1e6) return `${(sizeBytes / 1e6).toFixed(1)} MB`;
   return `${Math.ceil(sizeBytes / 1e3)} KB`;
 }
+
+/** Rounds down, so that "100%" means that nothing is left. */
+export function formatPercent(count, totalCount) {
+  return `${totalCount === 0 ? 0 : Math.floor((100 * count) / totalCount)}%`;
+}

@@ -1,0 +1,64 @@
+import { HeaderHeightContext } from '@react-navigation/elements';
+import { useContext } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible.js';
+import { layout, spacing } from '../theme/tokens.js';
+import { createStylesHook } from '../theme/useTheme.js';
+import { SaveErrorBanner } from './SaveStatus.js';
+
+/**
+ * The frame of every screen of the navigator: safe areas and keyboard avoidance. `footer` stays at the bottom,
+ * above the keyboard, and pads itself with `useBottomInset`, as `BottomBar` does.
+ */
+export function Screen({ footer, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const headerHeight = useContext(HeaderHeightContext) ?? 0;
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={headerHeight}
+      style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
+      <SaveErrorBanner />
+      <View style={[styles.body, !footer && { paddingBottom: bottomInset }]}>{children}</View>
+      {footer}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Returns the height of the system's bottom bar, or 0 while the keyboard covers it. */
+export function useBottomInset() {
+  const { bottom } = useSafeAreaInsets();
+  return useIsKeyboardVisible() ? 0 : bottom;
+}
+
+/** The bar that holds a screen's main action. Its children form a column. */
+export function BottomBar({ children }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.bar, { paddingBottom: useBottomInset() + spacing.md }]}>
+      <View style={styles.barContent}>{children}</View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
+  bar: {
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  barContent: {
+    alignSelf: 'center',
+    gap: spacing.sm,
+    width: '100%',
+    maxWidth: layout.columnMaxWidth,
+    paddingHorizontal: spacing.lg,
+  },
+}));

@@ -1,0 +1,37 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../theme/tokens.js';
+import { Icon } from './Icon.js';
+import { IconButton } from './IconButton.js';
+import { TextField } from './TextField.js';
+
+export function SearchField({ label, value, onChangeText, ...fieldProps }) {
+  return (
+    <TextField
+      label={label}
+      isLabelHidden
+      placeholder={label}
+      value={value}
+      onChangeText={onChangeText}
+      autoCapitalize="none"
+      returnKeyType="search"
+      inputStyle={styles.input}
+      leading={<Icon name="magnify" color="textMuted" style={styles.icon} />}
+      trailing={
+        value !== '' && (
+          <IconButton
+            icon="close"
+            label="Clear search"
+            color="textMuted"
+            onPress={() => onChangeText('')}
+          />
+        )
+      }
+      {...fieldProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  icon: { marginLeft: spacing.md },
+  input: { paddingHorizontal: spacing.sm },
+});

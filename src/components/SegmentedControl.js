@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+import { radii, spacing, touchTargets } from '../theme/tokens.js';
+import { createStylesHook } from '../theme/useTheme.js';
+import { AppText } from './AppText.js';
+import { Touchable } from './Touchable.js';
+
+const TRACK_PADDING = 3;
+
+/** `options` are `{ value, label, title? }`: `title`, when given, is shown in place of `label`. */
+export function SegmentedControl({ label, options, value, onChange, style }) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            label={option.label}
+            aria-checked={isSelected}
+            hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            <AppText
+              variant="label"
+              color={isSelected ? 'text' : 'textMuted'}
+              maxFontSizeMultiplier={1.5}
+              style={styles.title}
+            >
+              {option.title ?? option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  track: {
+    flexDirection: 'row',
+    padding: TRACK_PADDING,
+    borderRadius: radii.button,
+    backgroundColor: colors.surfaceMuted,
+  },
+  segment: {
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: touchTargets.minimum - 2 * TRACK_PADDING,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.field,
+  },
+  selected: { backgroundColor: colors.surfaceRaised, boxShadow: '0 1px 2px rgba(0, 0, 0, 0.2)' },
+  title: { textAlign: 'center' },
+}));

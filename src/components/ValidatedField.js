@@ -1,0 +1,72 @@
+import { useRef, useState } from 'react';
+import { TextField } from './TextField.js';
+
+function formatValue(value) {
+  return value === null ? '' : String(value);
+}
+
+/**
+ * A text field over a stored `value`. `parse(text)` returns `{ value }` or `{ error }`, and the
+ * optional `validate(value)` resolves to a further error message or null.
+ *
+ * Valid text calls `onCommit(value, { isReset: false })` on every keystroke. Invalid text stays in
+ * the field with its message and calls `onCommit(valueOnFocus, { isReset: true })`; otherwise a
+ * latitude of 91 would leave its valid prefix 9 stored.
+ */
+export function ValidatedField({
+  value,
+  format = formatValue,
+  parse,
+  validate,
+  onCommit,
+  onBlur,
+  helperText,
+  ...fieldProps
+}) {
+  // `draft.value` is the stored value that belongs to `draft.text`.
+  const [draft, setDraft] = useState(null);
+  const valueOnFocusRef = useRef(value);
+  const latestTextRef = useRef(null);
+
+  // A value that was set elsewhere replaces the draft.
+  if (draft !== null && !draft.isValidating && draft.value !== value) setDraft(null);
+
+  function commitResult(text, result) {
+    const isReset = result.error !== undefined;
+    const nextValue = isReset ? valueOnFocusRef.current : result.value;
+    setDraft({ text, error: result.error, value: nextValue });
+    onCommit(nextValue, { isReset });
+  }
+
+  async function handleChangeText(text) {
+    // The first keystroke after focus finds no draft.
+    if (draft === null) valueOnFocusRef.current = value;
+    latestTextRef.current = text;
+    const result = parse(text);
+    if (result.error !== undefined || !validate) {
+      commitResult(text, result);
+      return;
+    }
+    setDraft({ text, isValidating: true });
+    const error = await validate(result.value);
+    if (latestTextRef.current === text) commitResult(text, error ? { error } : result);
+  }
+
+  function handleBlur(event) {
+    setDraft((current) => (current?.error || current?.isValidating ? current : null));
+    onBlur?.(event);
+  }
+
+  const storedText = format(value);
+  const keptValueText = storedText === '' ? null : `Kept: ${storedText}`;
+  return (
+    <TextField
+      {...fieldProps}
+      value={draft?.text ?? storedText}
+      error={draft?.error}
+      helperText={draft?.error ? keptValueText : helperText}
+      onChangeText={handleChangeText}
+      onBlur={handleBlur}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import { formatInteger } from '../models/formatQuantities.js';
+import { MAX_MONUMENTS_PER_CATALOG, MAX_MONUMENTS_PER_DEVICE } from '../models/limits.js';
+
+const COMMON_MESSAGES = {
+  STORAGE_FULL: 'Not enough space on this device. Free some space and try again.',
+  WRITE_FAILED: 'This device could not save the data. Try again.',
+  MONUMENT_NOT_FOUND: 'This monument has been deleted.',
+  CATALOG_LIMIT: `A catalog holds up to ${formatInteger(MAX_MONUMENTS_PER_CATALOG)} monuments. Start another catalog for the next section.`,
+  DEVICE_LIMIT: `This device holds up to ${formatInteger(MAX_MONUMENTS_PER_DEVICE)} monuments. Back up and delete a finished catalog to make room.`,
+};
+
+const FALLBACK_MESSAGE = 'That did not work. Try again.';
+
+/**
+ * Returns the user's words for `error`. `messages` maps further codes to a text or to a function
+ * of `error.details`, and takes precedence.
+ */
+export function getErrorMessage(error, messages = {}) {
+  const message = messages[error.code] ?? COMMON_MESSAGES[error.code] ?? FALLBACK_MESSAGE;
+  return typeof message === 'function' ? message(error.details) : message;
+}

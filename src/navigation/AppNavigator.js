@@ -1,0 +1,51 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useDispatch } from 'react-redux';
+import { IconButton } from '../components/IconButton.js';
+import { flushEdits } from '../store/autosaveThunks.js';
+import { useTheme } from '../theme/useTheme.js';
+import { ROUTES } from './routes.js';
+import { SCREEN_LOADERS } from './screenLoaders.js';
+
+const Stack = createNativeStackNavigator();
+
+function createNavigationTheme({ isDark, colors }) {
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  return {
+    ...baseTheme,
+    colors: {
+      ...baseTheme.colors,
+      primary: colors.accent,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.text,
+      border: colors.border,
+    },
+  };
+}
+
+function getScreenOptions({ navigation, route }) {
+  if (route.name === ROUTES.catalogs) return { title: '' };
+  return {
+    title: '',
+    headerBackVisible: false,
+    headerLeft: () => <IconButton icon="arrow-left" label="Back" onPress={navigation.goBack} />,
+  };
+}
+
+export function AppNavigator() {
+  const dispatch = useDispatch();
+  return (
+    <NavigationContainer
+      theme={createNavigationTheme(useTheme())}
+      direction="ltr"
+      onStateChange={() => dispatch(flushEdits())}
+    >
+      <Stack.Navigator initialRouteName={ROUTES.catalogs} screenOptions={getScreenOptions}>
+        {Object.entries(SCREEN_LOADERS).map(([name, loadScreen]) => (
+          <Stack.Screen key={name} name={name} getComponent={loadScreen} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,17 @@
+// The names of the native stack's screens. Each comment lists the route's params.
+export const ROUTES = {
+  catalogs: 'Catalogs',
+  catalogForm: 'CatalogForm', // { catalogId? }
+  catalogDetail: 'CatalogDetail', // { catalogId }
+  monument: 'Monument', // { monumentId, filter? }
+  photoViewer: 'PhotoViewer', // { monumentId, photoId }
+  epitaph: 'Epitaph', // { monumentId }
+  dateConverter: 'DateConverter', // { monumentId, personId }
+  export: 'Export', // { catalogId }
+  sendCatalog: 'SendCatalog', // { catalogId }
+  importCatalog: 'ImportCatalog', // { catalogId? }
+  settings: 'Settings',
+  snippets: 'Snippets',
+  restore: 'Restore',
+  about: 'About',
+};

@@ -1,0 +1,3 @@
+export function CatalogDetailScreen() {
+  return null;
+}

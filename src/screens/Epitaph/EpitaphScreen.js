@@ -1,0 +1,3 @@
+export function EpitaphScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ImportCatalogScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PersonsSection() {
+  return null;
+}
