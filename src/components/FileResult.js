@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
+import { useAsyncAction } from '../hooks/useAsyncAction.js';
+import { useLongTask } from '../hooks/useLongTask.js';
+import { useServices } from '../hooks/useServices.js';
+import { saveToDirectory } from '../storage/saveToDirectory.js';
+import { radii, spacing } from '../theme/tokens.js';
+import { createStylesHook } from '../theme/useTheme.js';
+import { AppText } from './AppText.js';
+import { Button } from './Button.js';
+import { ErrorBanner } from './ErrorBanner.js';
+import { FieldRow } from './Field.js';
+import { Icon } from './Icon.js';
+import { TaskProgress } from './TaskProgress.js';
+
+export const SHARE_ERROR_MESSAGES = {
+  SHARE_FAILED: 'The file could not be shared. Try again, or save it to a folder.',
+};
+
+export const SAVE_ERROR_MESSAGES = {
+  STORAGE_FULL: 'Not enough space in that folder. Free some space or choose another place.',
+  WRITE_FAILED:
+    'The file could not be saved there. Choose another folder. Some memory cards and USB drives take no file over 4 GB.',
+  FILE_UNREADABLE: 'This file is no longer on the device. Create it again.',
+};
+
+/**
+ * The card of a finished file, with Share and Save to folder. `file` is `{ path, fileName,
+ * mimeType }`, and `details` a line such as "214 rows · 96 KB". `onSaved()` follows a complete copy
+ * into a folder. Give the card `key={file.path}`, so that a new file starts with no messages.
+ */
+export function FileResult({ file, details, onSaved }) {
+  const styles = useStyles();
+  const { files, sharing } = useServices();
+  const [savedMessage, setSavedMessage] = useState(null);
+  const shareAction = useAsyncAction(() => sharing.shareFile(file.path, file.mimeType));
+  const saveTask = useLongTask(async (taskOptions) => {
+    setSavedMessage(null);
+    const directoryName = await saveToDirectory(files, file, taskOptions);
+    if (directoryName === null) return;
+    setSavedMessage(`Saved to “${directoryName}”`);
+    onSaved?.();
+  });
+  useAnnouncement(savedMessage ?? `${file.fileName} is ready`);
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.card}>
+        <View style={styles.summary}>
+          <Icon name="check-circle" size={24} color="success" />
+          <View style={styles.texts}>
+            <AppText variant="bodyStrong">{file.fileName}</AppText>
+            <AppText variant="helper" color="textMuted">
+              {details}
+            </AppText>
+            {savedMessage !== null && (
+              <AppText variant="label" weight="bold" color="success">
+                {savedMessage}
+              </AppText>
+            )}
+          </View>
+        </View>
+        {saveTask.isRunning ? (
+          <TaskProgress title="Saving to folder…" task={saveTask} />
+        ) : (
+          <FieldRow minChildWidth={104} weights={[1, 4]}>
+            <Button title="Share" icon="share-variant-outline" onPress={shareAction.run} />
+            <Button title="Save to folder" icon="folder-download-outline" onPress={saveTask.run} />
+          </FieldRow>
+        )}
+      </View>
+      <ErrorBanner error={shareAction.error} messages={SHARE_ERROR_MESSAGES} />
+      <ErrorBanner error={saveTask.error} messages={SAVE_ERROR_MESSAGES} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  container: { gap: spacing.md },
+  card: {
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.successSurface,
+  },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  texts: { flex: 1 },
+}));
