@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { isDeathBeforeBirth } from '../../../src/dates/comparePartialDates.js';
 import { formatPartialDate } from '../../../src/dates/formatPartialDate.js';
 import { parsePartialDate } from '../../../src/dates/parsePartialDate.js';

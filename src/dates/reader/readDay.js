@@ -1,0 +1,113 @@
+import { readDayNumber, readNumber } from './readNumber.js';
+
+// Each rule reads the tokens from `index` and returns `{ length, fields }` or null.
+
+const ADAR_BY_ORDINAL = { 1: 'AdarI', 2: 'AdarII' };
+const DAYS_PER_WEEK = 7;
+
+// Abbreviations such as ת״ב and ש״ע are numerals too.
+function isYear(tokens, index) {
+  const { followsYearWord, word } = tokens[index];
+  return word.hasGershayim && (followsYearWord || tokens[index + 1]?.type === 'era');
+}
+
+/** כ״ג אייר, י״ג בו, and "Iyar 23". */
+export function readDayAndMonth(tokens, index) {
+  const number = readDayNumber(tokens, index);
+  const monthIndex = index + (number?.length ?? 0);
+  if (number && tokens[monthIndex]?.type === 'sameMonth') {
+    return { length: number.length + 1, fields: { day: number.value } };
+  }
+
+  const month = readMonth(tokens, monthIndex, Boolean(number));
+  if (!month) return null;
+  if (number) {
+    return { length: number.length + month.length, fields: { day: number.value, ...month.fields } };
+  }
+
+  const next = tokens[index + month.length];
+  if (next?.isInDigits && readDayNumber(tokens, index + month.length)) {
+    return { length: month.length + 1, fields: { day: next.value, ...month.fields } };
+  }
+  return month;
+}
+
+function readMonth(tokens, index, hasDay) {
+  const [token, next] = [tokens[index], tokens[index + 1]];
+  if (token?.type !== 'month') return null;
+
+  // In "Adar 2, 5651" the number is the day; in "14 Adar 2 5651" it tells which Adar.
+  const isOrdinal = next?.type === 'number' && !next.followsDayWord && (hasDay || !next.isInDigits);
+  const adar = token.month === 'Adar' && isOrdinal && ADAR_BY_ORDINAL[next.value];
+  return { length: adar ? 2 : 1, fields: { month: adar || token.month } };
+}
+
+/** ר״ח אייר, ב׳ דר״ח אייר, ער״ח אייר. */
+export function readNewMoon(tokens, index) {
+  const number = readNumber(tokens, index);
+  const token = tokens[index + (number?.length ?? 0)];
+  if (token?.type !== 'newMoon' || isYear(tokens, index)) return null;
+
+  // 30 is the day of the previous month, so it means the first day of the new moon.
+  const ordinal = number?.value === 30 ? 1 : number?.value;
+  if (number && (token.isEve || ordinal > 2)) return null;
+
+  const length = (number?.length ?? 0) + 1;
+  const month = readMonth(tokens, index + length, true);
+  const mayBeWeekday = Boolean(number) && number.value <= 2 && !token.isGenitive;
+  return {
+    length: length + (month?.length ?? 0),
+    fields: { newMoon: { ordinal, mayBeWeekday, isEve: token.isEve, month: month?.fields.month } },
+  };
+}
+
+/** ערב פסח, ב׳ דחנוכה, א׳ דחוה״מ סוכות, ל״ג בעומר. */
+export function readFestival(tokens, index) {
+  const number = readNumber(tokens, index);
+  const length = (number?.length ?? 0) + 1;
+  const token = tokens[index + length - 1];
+  if (token?.type !== 'festival' || isYear(tokens, index)) return null;
+  // י״כ before a month is a misspelled day, not the Day of Atonement.
+  if (token.word.hasGershayim && tokens[index + length]?.type === 'month') return null;
+
+  const { festival, isEve, isEnd, isDayAfter, isLastDay, isIntermediate, isGenitive } = token;
+  const namesOneDay = isEve || isEnd || isDayAfter || isLastDay || !festival.dayCount;
+  if (number && (namesOneDay || number.value > festival.dayCount)) return null;
+
+  const ordinal = number?.value;
+  const mayBeWeekday = ordinal <= DAYS_PER_WEEK && !isGenitive && tokens[index].followsDayWord;
+  const qualifiers = { isEve, isEnd, isDayAfter, isLastDay, isIntermediate };
+  return { length, fields: { festival: { ...festival, ...qualifiers, ordinal, mayBeWeekday } } };
+}
+
+/** יום ב׳, ש״ק, ערב שבת, ג׳ בשבת, and the first number of ב׳ ד׳ טבת. */
+export function readWeekday(tokens, index) {
+  const [token, next] = [tokens[index], tokens[index + 1]];
+  if (token.type === 'weekday') {
+    const isSabbath = token.weekday === 7;
+    if (isSabbath && token.isEve) return { length: 1, fields: { weekday: 6 } };
+    if (isSabbath && token.isEnd) return { length: 1, fields: { weekday: 1 } };
+    return { length: 1, fields: { weekday: token.weekday } };
+  }
+
+  const number = readNumber(tokens, index);
+  if (!number || number.value > DAYS_PER_WEEK || token.isInDigits) return null;
+
+  const fields = { weekday: number.value };
+  if (next?.type === 'weekday' && next.prefix === 'ב') return { length: 2, fields };
+  const precedesDay = ['number', 'newMoon', 'festival'].includes(next?.type) && !(next.value > 49);
+  return token.followsDayWord || precedesDay ? { length: 1, fields } : null;
+}
+
+/** A day whose month is given elsewhere: נפטר יום ד׳ כ״ה ונקבר כ״ו אלול. */
+export function readDayAlone(tokens, index, context) {
+  const number = readDayNumber(tokens, index);
+  if (!number || tokens[index].isInDigits) return null;
+
+  const next = tokens[index + number.length];
+  const isExpected = tokens[index].followsDayWord || (context.followsPart && !context.followsDate);
+  const isDelimited = !next || !['other', 'age', 'gap', 'era'].includes(next.type);
+  return isExpected && isDelimited
+    ? { length: number.length, fields: { day: number.value } }
+    : null;
+}

@@ -1,0 +1,82 @@
+import { isStandardNumeral, sumLetters } from '../hebrewNumerals.js';
+import { lookUpPhrase, splitPrefixes } from './lookUpPhrase.js';
+
+const DAY_PREFIX = /^ו?[בל]?$/;
+const DAY_WORD = { type: 'prefix', flags: { followsDayWord: true } };
+const UNITS_BEFORE_TENS = /^[א-ט][יכ]$/;
+
+/**
+ * Turns words into tokens. A token has a `type`, the fields of its vocabulary entry, its first
+ * `word`, and the range `firstWordIndex` to `lastWordIndex`. Words such as "day" and "eve" only
+ * qualify what follows, so they become flags of the next token.
+ */
+export function tokenize(words) {
+  const tokens = [];
+  let flags = {};
+  let firstWordIndex = 0;
+
+  for (let index = 0; index < words.length;) {
+    const { token, prefix = '', wordCount = 1 } = classifyWords(words, index);
+    const word = words[index];
+    index += wordCount;
+
+    if (prefix.includes('ד')) flags.isGenitive = true;
+    if (token.type === 'prefix') {
+      Object.assign(flags, token.flags);
+    } else {
+      tokens.push({ ...flags, ...token, prefix, word, firstWordIndex, lastWordIndex: index - 1 });
+      flags = {};
+      firstWordIndex = index;
+    }
+  }
+  return tokens;
+}
+
+function classifyWords(words, index) {
+  const word = words[index];
+  if (word.isDamaged) return { token: { type: 'gap' } };
+
+  if (isAbbreviatedDayWord(words, index)) return { token: DAY_WORD };
+
+  const phrase = lookUpPhrase(words, index);
+  const numeral = readNumeral(word);
+  // Without a prefix, a numeral is likelier than a phrase with one: ל״ה is 35.
+  const isNumeralLikelier = numeral?.prefix === '' && phrase?.prefix && word.key.length <= 2;
+  return (
+    findWordAcrossLines(words, index) ??
+    (isNumeralLikelier ? numeral : phrase) ??
+    numeral ?? { token: { type: 'other' } }
+  );
+}
+
+/** י׳ before a weekday abbreviates יום; elsewhere it is 10. */
+function isAbbreviatedDayWord(words, index) {
+  if (!/^[בל]?י$/.test(words[index].key) || !words[index + 1]) return false;
+  const isWeekdayLetter = /^[א-ו]$/.test(words[index + 1].key) && words[index].isMarked;
+  return isWeekdayLetter || lookUpPhrase(words, index + 1)?.token.type === 'weekday';
+}
+
+/** Masons break words at the end of a line without a hyphen. */
+function findWordAcrossLines(words, index) {
+  const [word, nextWord] = [words[index], words[index + 1]];
+  if (!nextWord || nextWord.lineIndex === word.lineIndex || word.isMarked) return null;
+
+  const key = word.key + nextWord.key;
+  const phrase = key.length >= 4 && lookUpPhrase([{ ...nextWord, key }], 0);
+  const isBroken = phrase && !lookUpPhrase([word], 0) && !lookUpPhrase([nextWord], 0);
+  return isBroken ? { ...phrase, wordCount: 2 } : null;
+}
+
+function readNumeral({ key, hasGershayim }) {
+  if (hasGershayim && UNITS_BEFORE_TENS.test(key)) {
+    return { token: { type: 'number', value: sumLetters(key) }, prefix: '' };
+  }
+  if (/^\d{1,4}$/.test(key)) {
+    return { token: { type: 'number', value: Number(key), isInDigits: true } };
+  }
+  const reading = splitPrefixes(key).find(
+    ({ prefix, stem }) => DAY_PREFIX.test(prefix) && isStandardNumeral(stem),
+  );
+  if (!reading) return null;
+  return { token: { type: 'number', value: sumLetters(reading.stem) }, prefix: reading.prefix };
+}
