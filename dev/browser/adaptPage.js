@@ -10,7 +10,9 @@ const DIRECTION_WARNING = /Invalid style property of 'direction'/;
 export function adaptPage() {
   const style = document.createElement('style');
   style.textContent = PAGE_STYLE;
-  document.head.append(style);
+  // Without an icon link the browser requests /favicon.ico and logs its absence.
+  const iconLink = Object.assign(document.createElement('link'), { rel: 'icon', href: 'data:,' });
+  document.head.append(style, iconLink);
 
   const logError = console.error;
   console.error = (...args) => {

@@ -20,8 +20,9 @@ async function createImage(options) {
 export function createSamplePhotoStore(volume) {
   const images = new Map();
 
-  return async function storePhoto(photo, { monument }, { defaultScript }) {
-    const seed = (monument.number + photo.order * 4) % IMAGES_PER_SCRIPT;
+  return async function storePhoto(photo, { monument }, catalog) {
+    const { defaultScript } = catalog;
+    const seed = (catalog.name.length + monument.number + photo.order * 4) % IMAGES_PER_SCRIPT;
     const key = `${defaultScript} ${seed}`;
     if (!images.has(key)) {
       const scriptOffset = SCRIPTS.indexOf(defaultScript) * IMAGES_PER_SCRIPT;
