@@ -1,3 +1,22 @@
-export function MonumentScreen() {
-  return null;
+import { Screen } from '../../components/Screen.js';
+import { QueryContent } from '../../components/StateViews.js';
+import { useOpenMonument } from '../../hooks/useOpenMonument.js';
+import { useWarmLocation } from '../../hooks/useWarmLocation.js';
+import { MonumentBar } from './MonumentBar.js';
+import { MonumentForm } from './MonumentForm.js';
+import { MonumentHeader } from './MonumentHeader.js';
+
+export function MonumentScreen({ route }) {
+  const { monumentId } = route.params;
+  const opening = useOpenMonument(monumentId);
+  useWarmLocation();
+
+  return (
+    <Screen footer={!opening.error && <MonumentBar monumentId={monumentId} />}>
+      <MonumentHeader monumentId={monumentId} />
+      <QueryContent query={opening} errorTitle="This monument could not be opened">
+        {() => <MonumentForm key={monumentId} monumentId={monumentId} />}
+      </QueryContent>
+    </Screen>
+  );
 }

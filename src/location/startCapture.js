@@ -1,0 +1,95 @@
+import { startWatch } from './startWatch.js';
+
+export const CAPTURE_SECONDS = 15;
+const MAX_CAPTURE_DURATION_MS = 60_000;
+// An older fix comes from the system's cache and can belong to the previous monument.
+const MAX_FIX_AGE_MS = 2000;
+
+// On a tie the earlier fix stays, because the user may have walked on.
+function isMoreAccurate(fix, bestFix) {
+  return (fix.accuracyM ?? Infinity) < (bestFix.accuracyM ?? Infinity);
+}
+
+function searchForFixes({ location, system, clock }, { isPaused, onFix, onProgress, onEnd }) {
+  const startedAt = clock.now();
+  // Android suspends timers in the background, so the limit is read from the clock.
+  const isExpired = () => clock.now() - startedAt >= MAX_CAPTURE_DURATION_MS;
+  let remainingSeconds = CAPTURE_SECONDS;
+  let isForeground = true;
+  let bestFix = null;
+
+  function handleFix(fix) {
+    if (isExpired() || fix.timestamp < startedAt - MAX_FIX_AGE_MS) return;
+    if (bestFix !== null && !isMoreAccurate(fix, bestFix)) return;
+    bestFix = fix;
+    onFix(fix);
+  }
+
+  function countSecond() {
+    if (isForeground && !isPaused()) remainingSeconds -= 1;
+    if (remainingSeconds === 0 || isExpired()) finishSearch();
+    else onProgress(remainingSeconds);
+  }
+
+  function finishSearch() {
+    stopSearch();
+    onEnd(bestFix === null ? 'noFix' : 'finished');
+  }
+
+  function stopSearch() {
+    clearInterval(intervalId);
+    unsubscribe();
+    stopWatch();
+  }
+
+  const intervalId = setInterval(countSecond, 1000);
+  const unsubscribe = system.subscribeToAppState((isActive) => (isForeground = isActive));
+  const stopWatch = startWatch(location, { onFix: handleFix, onError: finishSearch });
+  onProgress(remainingSeconds);
+  return stopSearch;
+}
+
+async function requestAccess(location) {
+  let permission = await location.getPermission();
+  if (!permission.isGranted && permission.canAskAgain) {
+    permission = await location.requestPermission();
+  }
+  // iOS also refuses the permission while location services are off.
+  if (!(await location.isEnabled())) return { refusal: 'servicesOff' };
+  return permission.isGranted ? { isApproximate: !permission.isPrecise } : { refusal: 'denied' };
+}
+
+/**
+ * Asks for permission when needed, then searches for CAPTURE_SECONDS, not counting time in the
+ * background or while `isPaused()`. Calls `onFix(fix)` for each fresh fix that is the most accurate
+ * so far, and `onChange(changes)` with any of `{ status, remainingSeconds, isApproximate }`.
+ * `status` is 'searching' and then 'finished' or 'noFix', or else 'denied' or 'servicesOff'.
+ *
+ * Returns a function that cancels the capture; no callback follows it.
+ */
+export function startCapture(services, { isPaused, onFix, onChange }) {
+  let isCancelled = false;
+  let stopSearch = null;
+
+  function handleAccess({ refusal, isApproximate }) {
+    if (isCancelled) return;
+    if (refusal) {
+      onChange({ status: refusal });
+      return;
+    }
+    stopSearch = searchForFixes(services, {
+      isPaused,
+      onFix,
+      onProgress: (remainingSeconds) =>
+        onChange({ status: 'searching', remainingSeconds, isApproximate }),
+      onEnd: (status) => onChange({ status }),
+    });
+  }
+
+  requestAccess(services.location).then(handleAccess, () => handleAccess({ refusal: 'noFix' }));
+
+  return function cancelCapture() {
+    isCancelled = true;
+    stopSearch?.();
+  };
+}
