@@ -11,9 +11,10 @@ import { createPlaceholders } from './defineTable.js';
 import { incrementDataVersion } from './settingsRepository.js';
 import { childTables, monumentTable, summaryTable } from './tables.js';
 
-const RECORDS_PER_PAGE = 100;
+export const RECORDS_PER_PAGE = 100;
 
-async function selectRecords(connection, clause, params) {
+/** `clause` is constant SQL over the monuments table that selects at most a page of them. */
+export async function selectRecords(connection, clause, params) {
   const monuments = await monumentTable.select(connection, clause, params);
   const monumentIds = monuments.map((monument) => monument.id);
   const childClause = `WHERE monumentId IN (${createPlaceholders(monumentIds.length)})`;

@@ -17,3 +17,20 @@ export async function deleteReleasedPhotoFiles(connection, fileNames) {
     fileNames,
   );
 }
+
+/** Lists files that are about to be written, so that a purge deletes those that get no row. */
+export async function releasePhotoFiles(connection, fileNames) {
+  await connection.run('INSERT OR IGNORE INTO releasedPhotoFiles SELECT value FROM json_each(?)', [
+    JSON.stringify(fileNames),
+  ]);
+}
+
+/** Maps those of `fileNames` that have a row to the time of its insertion, in epoch ms. */
+export async function getPhotoInsertionTimes(connection, fileNames) {
+  const rows = await connection.getAll(
+    `SELECT fileName, insertedAt FROM photos
+     WHERE fileName IN (${createPlaceholders(fileNames.length)})`,
+    fileNames,
+  );
+  return new Map(rows.map(({ fileName, insertedAt }) => [fileName, insertedAt]));
+}

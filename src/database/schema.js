@@ -1,3 +1,10 @@
+const createVersionTrigger = (event, row) => `
+CREATE TRIGGER versionMonumentOn${event} AFTER ${event} ON monuments BEGIN
+  INSERT INTO monumentVersions
+    VALUES (${row}.id, coalesce((SELECT value FROM settings WHERE key = 'dataVersion'), 0))
+    ON CONFLICT (id) DO UPDATE SET dataVersion = excluded.dataVersion;
+END;`;
+
 export const SCHEMA_V1 = `
 CREATE TABLE catalogs (
   id TEXT PRIMARY KEY,
@@ -64,7 +71,9 @@ CREATE TABLE photos (
   height INTEGER NOT NULL,
   sizeBytes INTEGER,
   crc32 INTEGER,
-  md5 TEXT
+  md5 TEXT,
+  -- Epoch ms, for this device only. A file modified later may no longer match crc32.
+  insertedAt INTEGER NOT NULL DEFAULT (CAST(unixepoch('subsec') * 1000 AS INTEGER))
 );
 CREATE INDEX photosByMonument ON photos (monumentId);
 
@@ -117,8 +126,26 @@ CREATE INDEX summariesByNumber ON monumentSummaries (catalogId, number);
 CREATE INDEX summariesByProgress ON monumentSummaries (catalogId, hasEpitaph, photoCount);
 CREATE INDEX summariesByStoredAt ON monumentSummaries (storedAt);
 
--- The photo files that the state kept for "Undo restore" refers to.
-CREATE TABLE keptPhotoFiles (fileName TEXT PRIMARY KEY);
+-- The data version at which each monument was last written or deleted. It lets a snapshot read
+-- pages between saves, and then read again only the monuments that changed meanwhile.
+CREATE TABLE monumentVersions (id TEXT PRIMARY KEY, dataVersion INTEGER NOT NULL) WITHOUT ROWID;
+${createVersionTrigger('INSERT', 'new')}
+${createVersionTrigger('UPDATE', 'new')}
+${createVersionTrigger('DELETE', 'old')}
+
+-- The states from before a restore, an import or an undo, and the photo files that they refer to.
+CREATE TABLE keptStates (
+  id INTEGER PRIMARY KEY,
+  fileName TEXT NOT NULL,
+  replacedBy TEXT NOT NULL,
+  createdAt TEXT NOT NULL,
+  monumentCount INTEGER NOT NULL
+);
+CREATE TABLE keptPhotoFiles (
+  fileName TEXT NOT NULL,
+  keptStateId INTEGER NOT NULL REFERENCES keptStates ON DELETE CASCADE,
+  PRIMARY KEY (fileName, keptStateId)
+) WITHOUT ROWID;
 
 -- Files whose row was deleted. The entry commits with the deletion, so an interrupted cleanup
 -- resumes at the next start, and a file that was never listed here is never deleted.

@@ -4,6 +4,7 @@ export const SETTINGS_DEFAULTS = {
   lastBackupAt: null,
   lastAutoSnapshotAt: null,
   lastAutoSnapshotOk: true,
+  lastAutoSnapshotDataVersion: 0,
 };
 
 const DATA_VERSION_KEY = 'dataVersion';

@@ -4,6 +4,8 @@ export const PHOTO_DIRECTORY = 'photos';
 export const THUMBNAIL_DIRECTORY = 'thumbnails';
 export const BACKUP_DIRECTORY = 'backups';
 export const SNAPSHOT_DIRECTORY = 'snapshots';
+export const KEPT_STATE_DIRECTORY = 'kept';
+export const RECOVERY_DIRECTORY = 'recovery';
 export const EXPORT_DIRECTORY = 'exports';
 export const TEMPORARY_DIRECTORY = 'temporary';
 

@@ -119,7 +119,8 @@ describe('a deleted photo', () => {
   });
 
   test('keeps a file that the state kept for undo refers to', async () => {
-    sqlite.query("INSERT INTO keptPhotoFiles VALUES ('monument-1_1.jpg')");
+    sqlite.query("INSERT INTO keptStates VALUES (1, 'state.json', 'restore', '', 1)");
+    sqlite.query("INSERT INTO keptPhotoFiles VALUES ('monument-1_1.jpg', 1)");
     dispatch(deletePhoto);
     await dispatch(flushEdits());
     expect(files.list('photos')).toHaveLength(2);
