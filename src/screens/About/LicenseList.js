@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { AppText } from '../../components/AppText.js';
+import { Icon } from '../../components/Icon.js';
+import { ListCard, ListRow } from '../../components/ListRow.js';
+import { Sheet } from '../../components/Sheet.js';
+import { Button } from '../../components/Button.js';
+import { LICENSES } from './licenses.js';
+
+export function LicenseList() {
+  const [isExpanded, setIsExpanded] = useState(false);
+  // The work outlives its sheet, so that a closing sheet keeps its text.
+  const [selectedWork, setSelectedWork] = useState(null);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const closeSheet = () => setIsSheetVisible(false);
+
+  function openSheet(work) {
+    setSelectedWork(work);
+    setIsSheetVisible(true);
+  }
+
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          icon="text-box-outline"
+          title="Open-source licences"
+          subtitle={`Lapidarium is built on ${LICENSES.length} freely shared works`}
+          trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textMuted" />}
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+        {isExpanded &&
+          LICENSES.map((work) => (
+            <ListRow
+              key={work.name}
+              title={work.name}
+              subtitle={work.license}
+              onPress={() => openSheet(work)}
+            />
+          ))}
+      </ListCard>
+      <Sheet isVisible={isSheetVisible} title={selectedWork?.name} onClose={closeSheet}>
+        <AppText variant="helper" selectable>
+          {selectedWork?.text}
+        </AppText>
+        <Button title="Done" onPress={closeSheet} />
+      </Sheet>
+    </>
+  );
+}
