@@ -1,9 +1,10 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { Icon } from '../../components/Icon.js';
+import { IconButton } from '../../components/IconButton.js';
 import { ListCard, ListRow } from '../../components/ListRow.js';
 import { Sheet } from '../../components/Sheet.js';
-import { Button } from '../../components/Button.js';
 import { LICENSES } from './licenses.js';
 
 export function LicenseList() {
@@ -39,12 +40,22 @@ export function LicenseList() {
             />
           ))}
       </ListCard>
-      <Sheet isVisible={isSheetVisible} title={selectedWork?.name} onClose={closeSheet}>
+      <Sheet isVisible={isSheetVisible} onClose={closeSheet}>
+        <View style={styles.header}>
+          <AppText role="heading" variant="heading" style={styles.title}>
+            {selectedWork?.name}
+          </AppText>
+          <IconButton icon="close" label="Close licence" onPress={closeSheet} />
+        </View>
         <AppText variant="helper" selectable>
           {selectedWork?.text}
         </AppText>
-        <Button title="Done" onPress={closeSheet} />
       </Sheet>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
+});

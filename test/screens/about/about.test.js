@@ -28,6 +28,6 @@ test("shows the font's licence text", async () => {
 test('closes a licence text', async () => {
   await press(/^Open-source licences/);
   await press('SQLite, Public domain');
-  await press('Done');
+  await press('Close licence');
   expect(screen.queryByText(/dedicated its code/)).toBeNull();
 });
