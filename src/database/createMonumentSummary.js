@@ -1,23 +1,32 @@
 import { getMainPhoto, getPersonName, hasEpitaphText } from '../models/monumentRecord.js';
-import { foldSearchText } from '../search/foldSearchText.js';
+import { createSignature, SIGNATURE_LENGTH } from '../search/createSignature.js';
+import { foldSearchWords } from '../search/foldSearchText.js';
+import { listPersonNames, listPlotSpellings } from '../search/searchFields.js';
+import { encodeWords } from '../search/searchIndex.js';
 
-// Folded text has no spaces, so a space keeps a match from running across two persons.
-function foldNames(persons) {
-  return persons
-    .map(({ givenName, surname, fatherName, hebrewName }) =>
-      foldSearchText(givenName + surname + fatherName + hebrewName),
-    )
-    .join(' ');
-}
+export const SIGNATURE_COLUMNS = Array.from(
+  { length: SIGNATURE_LENGTH },
+  (_, index) => `signature${index}`,
+);
 
-function foldEpitaph(epitaphBlocks) {
-  return epitaphBlocks
-    .map((block) => `${foldSearchText(block.lines.join(''))} ${foldSearchText(block.translation)}`)
-    .join(' ');
+function createSearchColumns({ monument, persons, epitaphBlocks }) {
+  const nameFields = persons.flatMap(listPersonNames).map(foldSearchWords);
+  const otherFields = [
+    ...listPlotSpellings(monument.plotRef),
+    ...epitaphBlocks.flatMap((block) => [block.lines.join('\n'), block.translation]),
+  ].map(foldSearchWords);
+  const fields = [...nameFields, ...otherFields];
+  const signature = createSignature(fields.map((words) => words.join('')));
+  return {
+    ...Object.fromEntries(SIGNATURE_COLUMNS.map((column, index) => [column, signature[index]])),
+    indexedNames: nameFields.map(encodeWords).join(''),
+    indexedText: fields.map(encodeWords).join(''),
+  };
 }
 
 /** Returns the monumentSummaries row of `record`. */
-export function createMonumentSummary({ monument, persons, photos, epitaphBlocks }, storedAt) {
+export function createMonumentSummary(record, storedAt) {
+  const { monument, persons, photos, epitaphBlocks } = record;
   const [firstPerson] = persons;
   return {
     id: monument.id,
@@ -34,7 +43,6 @@ export function createMonumentSummary({ monument, persons, photos, epitaphBlocks
     mainPhotoFileName: getMainPhoto(photos)?.fileName ?? null,
     hasEpitaph: hasEpitaphText(epitaphBlocks),
     storedAt,
-    foldedNames: foldNames(persons),
-    foldedEpitaph: foldEpitaph(epitaphBlocks),
+    ...createSearchColumns(record),
   };
 }

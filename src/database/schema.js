@@ -119,10 +119,22 @@ CREATE TABLE monumentSummaries (
   mainPhotoFileName TEXT,
   hasEpitaph INTEGER NOT NULL,
   storedAt TEXT NOT NULL,
-  foldedNames TEXT NOT NULL,
-  foldedEpitaph TEXT NOT NULL
+  signature0 INTEGER NOT NULL,
+  signature1 INTEGER NOT NULL,
+  signature2 INTEGER NOT NULL,
+  signature3 INTEGER NOT NULL,
+  signature4 INTEGER NOT NULL,
+  signature5 INTEGER NOT NULL,
+  signature6 INTEGER NOT NULL,
+  signature7 INTEGER NOT NULL,
+  indexedNames TEXT NOT NULL,
+  indexedText TEXT NOT NULL
 );
-CREATE INDEX summariesByNumber ON monumentSummaries (catalogId, number);
+-- Covers the filters, their counts, the plan and the first step of a search.
+CREATE INDEX summariesByNumber ON monumentSummaries (
+  catalogId, number, condition, hasEpitaph, photoCount, lat, lon,
+  signature0, signature1, signature2, signature3, signature4, signature5, signature6, signature7
+);
 CREATE INDEX summariesByProgress ON monumentSummaries (catalogId, hasEpitaph, photoCount);
 CREATE INDEX summariesByStoredAt ON monumentSummaries (storedAt);
 
