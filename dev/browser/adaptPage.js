@@ -1,7 +1,8 @@
 // A phone draws no focus outline, and its scroll bars take no width. Other controls keep the
-// outline for keyboard users.
+// outline for keyboard users. A multiline input grows with its text.
 const PAGE_STYLE = `
   input:focus, textarea:focus, select:focus { outline: none; }
+  textarea { field-sizing: content; }
   * { scrollbar-width: none; }`;
 
 // The phone needs this property; react-native-web reports it and drops it.
@@ -13,6 +14,9 @@ export function adaptPage() {
   // Without an icon link the browser requests /favicon.ico and logs its absence.
   const iconLink = Object.assign(document.createElement('link'), { rel: 'icon', href: 'data:,' });
   document.head.append(style, iconLink);
+
+  // react-native-web's TextInput lacks this method of the phone's TextInput.
+  HTMLTextAreaElement.prototype.setSelection = HTMLTextAreaElement.prototype.setSelectionRange;
 
   const logError = console.error;
   console.error = (...args) => {

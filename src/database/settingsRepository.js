@@ -1,6 +1,7 @@
 export const SETTINGS_DEFAULTS = {
   defaultPlacement: 'front',
   recordedBy: '',
+  prefersHebrewKeypad: true,
   lastBackupAt: null,
   lastAutoSnapshotAt: null,
   lastAutoSnapshotOk: true,

@@ -25,6 +25,11 @@ jest.mock('react-native/Libraries/Modal/Modal', () => ({
   default: jest.requireActual('./MockModal.js').MockModal,
 }));
 
+// The preset's TextInput lacks setSelection.
+jest.requireMock(
+  'react-native/Libraries/Components/TextInput/TextInput',
+).default.prototype.setSelection = jest.fn();
+
 // Timers advance only inside act(), so autosave and other timers update no component outside it.
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-05-20T10:00:00Z') });
