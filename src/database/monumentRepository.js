@@ -34,15 +34,20 @@ export async function getMonumentRecord(connection, monumentId) {
   return record ?? null;
 }
 
+/** Returns the page of a catalog's records that follows `lastNumber`, by ascending number. */
+export function readRecordPage(connection, catalogId, lastNumber = Number.MIN_SAFE_INTEGER) {
+  return selectRecords(connection, 'WHERE catalogId = ? AND number > ? ORDER BY number LIMIT ?', [
+    catalogId,
+    lastNumber,
+    RECORDS_PER_PAGE,
+  ]);
+}
+
 /** Awaits `onPage(records)` for each page of a catalog's records, by ascending number. */
 export async function readRecordPages(connection, catalogId, onPage) {
-  let lastNumber = Number.MIN_SAFE_INTEGER;
+  let lastNumber;
   for (;;) {
-    const records = await selectRecords(
-      connection,
-      'WHERE catalogId = ? AND number > ? ORDER BY number LIMIT ?',
-      [catalogId, lastNumber, RECORDS_PER_PAGE],
-    );
+    const records = await readRecordPage(connection, catalogId, lastNumber);
     if (records.length === 0) return;
     await onPage(records);
     lastNumber = records.at(-1).monument.number;
