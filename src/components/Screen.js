@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible.js';
 import { layout, spacing } from '../theme/tokens.js';
 import { createStylesHook } from '../theme/useTheme.js';
+import { PhotoFailureBanner } from './PhotoFailureBanner.js';
 import { SaveErrorBanner } from './SaveStatus.js';
 
 /**
@@ -23,6 +24,7 @@ export function Screen({ footer, children }) {
       style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
     >
       <SaveErrorBanner />
+      <PhotoFailureBanner />
       <View style={[styles.body, !footer && { paddingBottom: bottomInset }]}>{children}</View>
       {footer}
     </KeyboardAvoidingView>

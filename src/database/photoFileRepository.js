@@ -34,3 +34,8 @@ export async function getPhotoInsertionTimes(connection, fileNames) {
   );
   return new Map(rows.map(({ fileName, insertedAt }) => [fileName, insertedAt]));
 }
+
+/** Lists `fileName` for the next purge, which deletes it unless something refers to it. */
+export async function releasePhotoFile(connection, fileName) {
+  await connection.run('INSERT OR IGNORE INTO releasedPhotoFiles VALUES (?)', [fileName]);
+}

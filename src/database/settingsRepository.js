@@ -5,6 +5,7 @@ export const SETTINGS_DEFAULTS = {
   lastBackupAt: null,
   lastAutoSnapshotAt: null,
   lastAutoSnapshotOk: true,
+  pendingPhoto: null,
   lastAutoSnapshotDataVersion: 0,
 };
 

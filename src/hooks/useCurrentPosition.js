@@ -24,7 +24,7 @@ export function useCurrentPosition() {
         setFix(null);
         const { isGranted } = await services.location.getPermission();
         setIsPermitted(isGranted);
-        if (isGranted) watch.resume();
+        watch.resume();
       }
 
       refreshRef.current = refreshWatch;

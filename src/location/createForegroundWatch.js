@@ -14,7 +14,6 @@ export function createForegroundWatch({ location, system }, { onFix, onForegroun
     stopWatch = null;
   }
 
-  // watchPosition rejects without permission or with location services off.
   function resume() {
     if (isForeground) stopWatch ??= startWatch(location, { onFix, onError: pause });
   }

@@ -1,9 +1,15 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useDispatch } from 'react-redux';
 import { IconButton } from '../components/IconButton.js';
 import { flushEdits } from '../store/autosaveThunks.js';
 import { useTheme } from '../theme/useTheme.js';
+import { resumeInterruptedPhoto } from './resumeInterruptedPhoto.js';
 import { ROUTES } from './routes.js';
 import { SCREEN_LOADERS } from './screenLoaders.js';
 
@@ -35,10 +41,13 @@ function getScreenOptions({ navigation, route }) {
 
 export function AppNavigator() {
   const dispatch = useDispatch();
+  const navigationRef = useNavigationContainerRef();
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={createNavigationTheme(useTheme())}
       direction="ltr"
+      onReady={() => dispatch(resumeInterruptedPhoto(navigationRef))}
       onStateChange={() => dispatch(flushEdits())}
     >
       <Stack.Navigator initialRouteName={ROUTES.catalogs} screenOptions={getScreenOptions}>

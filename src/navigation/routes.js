@@ -3,7 +3,7 @@ export const ROUTES = {
   catalogs: 'Catalogs',
   catalogForm: 'CatalogForm', // { catalogId? }
   catalogDetail: 'CatalogDetail', // { catalogId }
-  monument: 'Monument', // { monumentId, filter? }
+  monument: 'Monument', // { monumentId, filter?, addedAt?, suggestions? }
   photoViewer: 'PhotoViewer', // { monumentId, photoId }
   epitaph: 'Epitaph', // { monumentId }
   dateConverter: 'DateConverter', // { monumentId, personId }

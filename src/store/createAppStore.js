@@ -1,6 +1,7 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { changesSlice } from './changesSlice.js';
 import { isEditAction, monumentsSlice } from './monumentsSlice.js';
+import { photoImportsSlice } from './photoImportsSlice.js';
 import { settingsSlice } from './settingsSlice.js';
 
 /** `services` becomes the thunks' extra argument. */
@@ -15,6 +16,7 @@ export function createAppStore(services, settings) {
     reducer: {
       changes: changesSlice.reducer,
       monuments: monumentsSlice.reducer,
+      photoImports: photoImportsSlice.reducer,
       settings: settingsSlice.reducer,
     },
     preloadedState: { settings },

@@ -1,5 +1,6 @@
 import { openDatabase } from '../database/openDatabase.js';
 import { getSettings } from '../database/settingsRepository.js';
+import { createTaskQueue } from '../models/createTaskQueue.js';
 import { purgePhotoFiles } from '../photos/purgePhotoFiles.js';
 import { clearTemporaryFiles } from '../storage/writeFile.js';
 import { createAppStore } from './createAppStore.js';
@@ -16,11 +17,12 @@ const BACKGROUND_TASKS = [startBackgroundFlush];
 
 /**
  * Opens the database and returns `{ store, services, stop }`, where `services` is `deviceServices`
- * plus `database` and `autosave`. `onCorruption(error)` reports a corrupt database file.
+ * plus `database`, `autosave` and `enqueuePhotoTask`. `onCorruption(error)` reports a corrupt
+ * database file.
  */
 export async function startSession(deviceServices, { onCorruption } = {}) {
   const database = await openDatabase(deviceServices.sqlite, { onCorruption });
-  const services = { ...deviceServices, database };
+  const services = { ...deviceServices, database, enqueuePhotoTask: createTaskQueue() };
   let settings;
   try {
     settings = await database.read(getSettings);
