@@ -6,7 +6,7 @@ const PAGE_STYLE = `
   * { scrollbar-width: none; }`;
 
 // The phone needs this property; react-native-web reports it and drops it.
-const DIRECTION_WARNING = /Invalid style property of 'direction'/;
+const DIRECTION_WARNING = /Invalid style property of "direction"/;
 
 export function adaptPage() {
   const style = document.createElement('style');

@@ -1,3 +1,4 @@
+import { computeCrc32 } from '../../src/archive/computeCrc32.js';
 import { SCRIPTS } from '../../src/models/enums.js';
 import { getPhotoPath, getThumbnailPath } from '../../src/storage/paths.js';
 import { drawMonumentPhoto } from './drawMonumentPhoto.js';
@@ -6,31 +7,42 @@ import { encodeJpeg, scaleToFit } from './jpegCanvas.js';
 const IMAGES_PER_SCRIPT = 11;
 const THUMBNAIL_SIZE = 360;
 
-async function createImage(options) {
-  const canvas = drawMonumentPhoto(options);
-  return {
-    width: canvas.width,
-    height: canvas.height,
-    bytes: await encodeJpeg(canvas),
-    thumbnailBytes: await encodeJpeg(scaleToFit(canvas, THUMBNAIL_SIZE)),
-  };
+/** Spreads the images over monuments, over a monument's photos and over the catalogs' covers. */
+function getImageSeed(photo, monument, catalog) {
+  const imageIndex = (catalog.name.length + monument.number + photo.order * 4) % IMAGES_PER_SCRIPT;
+  return SCRIPTS.indexOf(catalog.defaultScript) * IMAGES_PER_SCRIPT + imageIndex;
 }
 
 /** Returns the `storePhoto` of loadSampleCatalog. Thousands of files share a few drawn images. */
 export function createSamplePhotoStore(volume) {
-  const images = new Map();
+  const imagesBySeed = new Map();
+
+  async function createImage(seed, script) {
+    const canvas = drawMonumentPhoto({ seed, script });
+    const bytes = await encodeJpeg(canvas);
+    const uri = `${volume.cacheUri}samples/${seed}.jpg`;
+    volume.store(uri, bytes);
+    return {
+      bytes,
+      thumbnailBytes: await encodeJpeg(scaleToFit(canvas, THUMBNAIL_SIZE)),
+      fields: {
+        width: canvas.width,
+        height: canvas.height,
+        sizeBytes: bytes.length,
+        crc32: computeCrc32(bytes),
+        md5: volume.getMd5(uri),
+      },
+    };
+  }
 
   return async function storePhoto(photo, { monument }, catalog) {
-    const { defaultScript } = catalog;
-    const seed = (catalog.name.length + monument.number + photo.order * 4) % IMAGES_PER_SCRIPT;
-    const key = `${defaultScript} ${seed}`;
-    if (!images.has(key)) {
-      const scriptOffset = SCRIPTS.indexOf(defaultScript) * IMAGES_PER_SCRIPT;
-      images.set(key, await createImage({ seed: seed + scriptOffset, script: defaultScript }));
+    const seed = getImageSeed(photo, monument, catalog);
+    if (!imagesBySeed.has(seed)) {
+      imagesBySeed.set(seed, await createImage(seed, catalog.defaultScript));
     }
-    const { width, height, bytes, thumbnailBytes } = images.get(key);
+    const { bytes, thumbnailBytes, fields } = imagesBySeed.get(seed);
     volume.store(volume.documentUri + getPhotoPath(photo.fileName), bytes);
     volume.store(volume.documentUri + getThumbnailPath(photo.fileName), thumbnailBytes);
-    return { width, height, sizeBytes: bytes.length };
+    return fields;
   };
 }

@@ -96,7 +96,8 @@ function drawInscription(context, lines, script) {
   context.font = `bold ${lineHeight * 0.76}px serif`;
   context.textAlign = 'center';
   context.direction = script === 'hebrew' ? 'rtl' : 'ltr';
-  lines.forEach((line, index) => {
+  lines.forEach((transcribedLine, index) => {
+    const line = transcribedLine.replace(/[[\]]/g, '');
     const y = -640 + index * lineHeight;
     context.fillStyle = toColor(40, 30, 97, 0.6);
     context.fillText(line, 1.5, y + 2, 400);

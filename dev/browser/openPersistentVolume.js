@@ -1,3 +1,4 @@
+import { yieldToInterface } from '../../src/storage/createYielder.js';
 import { TEMPORARY_DIRECTORY } from '../../src/storage/paths.js';
 import { createMemoryVolume } from '../../test/fakes/createMemoryVolume.js';
 
@@ -79,7 +80,7 @@ export async function openPersistentVolume() {
   function schedulePersistence(uri) {
     const isTemporary = uri.startsWith(`${volume.documentUri}${TEMPORARY_DIRECTORY}/`);
     if (isTemporary || !uri.startsWith(volume.documentUri)) return;
-    if (changedUris.size === 0) lastCommit = Promise.resolve().then(persistChanges);
+    if (changedUris.size === 0) lastCommit = yieldToInterface().then(persistChanges);
     changedUris.add(uri);
   }
 
