@@ -1,5 +1,6 @@
 import { once } from 'node:events';
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -10,6 +11,12 @@ const MIME_TYPES = {
   '.js': 'text/javascript',
   '.wasm': 'application/wasm',
 };
+
+function createTemporaryDirectory() {
+  const directory = mkdtempSync(path.join(tmpdir(), 'lapidarium-preview-'));
+  process.once('exit', () => rmSync(directory, { recursive: true, force: true }));
+  return directory;
+}
 
 async function serveDirectory(directory) {
   const server = createServer(async (request, response) => {
@@ -29,7 +36,7 @@ async function serveDirectory(directory) {
  * Without `buildDirectory` the build is temporary.
  */
 export async function startPreview({ buildDirectory, skipBuild = false } = {}) {
-  const directory = buildDirectory ?? (await mkdtemp(path.join(tmpdir(), 'lapidarium-preview-')));
+  const directory = buildDirectory ?? createTemporaryDirectory();
   if (!skipBuild) {
     const outputArgs = ['--output-dir', path.resolve(directory)];
     await runExpo(['export', '--platform', 'web', '--no-minify', ...outputArgs, 'dev']);
@@ -38,10 +45,9 @@ export async function startPreview({ buildDirectory, skipBuild = false } = {}) {
 
   return {
     url: `http://127.0.0.1:${server.address().port}/`,
-    async stop() {
+    stop() {
       server.closeAllConnections();
       server.close();
-      if (!buildDirectory) await rm(directory, { recursive: true });
     },
   };
 }

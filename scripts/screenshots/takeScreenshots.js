@@ -78,5 +78,5 @@ try {
   for (const scenario of scenarios) await runScenario(browser, preview.url, scenario);
 } finally {
   await browser.close();
-  await preview.stop();
+  preview.stop();
 }
