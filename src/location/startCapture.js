@@ -62,7 +62,7 @@ async function requestAccess(location) {
 /**
  * Asks for permission when needed, then searches for CAPTURE_SECONDS, not counting time in the
  * background or while `isPaused()`. Calls `onFix(fix)` for each fresh fix that is the most accurate
- * so far, and `onChange(changes)` with any of `{ status, remainingSeconds, isApproximate }`.
+ * so far, and `onChange({ status, remainingSeconds, isApproximate })` for its progress.
  * `status` is 'searching' and then 'finished' or 'noFix', or else 'denied' or 'servicesOff'.
  *
  * Returns a function that cancels the capture; no callback follows it.
@@ -82,7 +82,7 @@ export function startCapture(services, { isPaused, onFix, onChange }) {
       onFix,
       onProgress: (remainingSeconds) =>
         onChange({ status: 'searching', remainingSeconds, isApproximate }),
-      onEnd: (status) => onChange({ status }),
+      onEnd: (status) => onChange({ status, isApproximate }),
     });
   }
 

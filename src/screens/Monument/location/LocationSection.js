@@ -1,0 +1,98 @@
+import { useRoute } from '@react-navigation/native';
+import { useState } from 'react';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { Banner } from '../../../components/Banner.js';
+import { Button } from '../../../components/Button.js';
+import { Card } from '../../../components/Card.js';
+import { FieldRow } from '../../../components/Field.js';
+import { formatCoordinates, getPosition, NO_POSITION } from '../../../location/positions.js';
+import { selectRecord } from '../../../store/monumentSelectors.js';
+import { monumentChanged } from '../../../store/monumentsSlice.js';
+import { CaptureNotice } from './CaptureNotice.js';
+import { ManualEntry } from './ManualEntry.js';
+import { OutlierNotice } from './OutlierNotice.js';
+import { AccuracyBadge, CaptureProgress, PositionSummary } from './PositionSummary.js';
+import { useCapture } from './useCapture.js';
+
+export function LocationSection({ monumentId }) {
+  const dispatch = useDispatch();
+  const position = useSelector(
+    (state) => getPosition(selectRecord(state, monumentId)?.monument ?? NO_POSITION),
+    shallowEqual,
+  );
+  const capture = useCapture(monumentId, useRoute().params.addedAt !== undefined);
+  const [isEnteringManually, setIsEnteringManually] = useState(false);
+  // What Recapture or Clear replaced: one stray tap at a desk must not cost a position.
+  const [earlierPosition, setEarlierPosition] = useState(null);
+  const hasPosition = position.lat !== null;
+  const isSearching = capture.status === 'searching';
+  const canRestore =
+    earlierPosition !== null && !isEnteringManually && !shallowEqual(earlierPosition, position);
+
+  function setPosition(nextPosition) {
+    capture.cancel();
+    if (shallowEqual(nextPosition, position)) return;
+    dispatch(monumentChanged({ monumentId, changes: nextPosition }));
+  }
+
+  function keepEarlierPosition() {
+    if (hasPosition && earlierPosition === null) setEarlierPosition(position);
+  }
+
+  function recapturePosition() {
+    keepEarlierPosition();
+    setIsEnteringManually(false);
+    capture.start();
+  }
+
+  function clearPosition() {
+    keepEarlierPosition();
+    setPosition(NO_POSITION);
+  }
+
+  function restorePosition() {
+    setPosition(earlierPosition);
+    setEarlierPosition(null);
+  }
+
+  function toggleManualEntry() {
+    capture.cancel();
+    setIsEnteringManually(!isEnteringManually);
+  }
+
+  return (
+    <Card title="Location" icon="crosshairs-gps" accessory={<AccuracyBadge position={position} />}>
+      {isEnteringManually ? (
+        <ManualEntry position={position} onChange={setPosition} />
+      ) : (
+        <>
+          <PositionSummary position={position} isSearching={isSearching} onClear={clearPosition} />
+          {isSearching && <CaptureProgress remainingSeconds={capture.remainingSeconds} />}
+          <CaptureNotice
+            capture={capture}
+            position={position}
+            onEnterManually={toggleManualEntry}
+          />
+          {hasPosition && (
+            <OutlierNotice monumentId={monumentId} position={position} onClear={clearPosition} />
+          )}
+        </>
+      )}
+      {canRestore && (
+        <Banner
+          icon="history"
+          title="Earlier position"
+          message={formatCoordinates(earlierPosition)}
+          actions={[{ title: 'Restore', onPress: restorePosition }]}
+        />
+      )}
+      <FieldRow>
+        <Button title="Recapture" onPress={recapturePosition} />
+        <Button
+          title={isEnteringManually ? 'Done' : 'Enter manually'}
+          onPress={toggleManualEntry}
+        />
+      </FieldRow>
+    </Card>
+  );
+}

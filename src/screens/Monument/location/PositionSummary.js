@@ -1,0 +1,69 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText.js';
+import { Badge } from '../../../components/Badge.js';
+import { IconButton } from '../../../components/IconButton.js';
+import { ProgressBar } from '../../../components/ProgressBar.js';
+import { formatAccuracy, formatCoordinates, isLowAccuracy } from '../../../location/positions.js';
+import { CAPTURE_SECONDS } from '../../../location/startCapture.js';
+import { spacing } from '../../../theme/tokens.js';
+
+export function AccuracyBadge({ position }) {
+  if (position.lat === null) return null;
+  if (position.locationSource === 'manual') return <Badge text="Entered manually" />;
+  if (position.accuracyM === null) return <Badge text="Accuracy unknown" />;
+  return (
+    <Badge
+      text={`± ${formatAccuracy(position)}`}
+      tone={isLowAccuracy(position) ? 'warning' : 'success'}
+    />
+  );
+}
+
+export function PositionSummary({ position, isSearching, onClear }) {
+  if (position.lat === null) {
+    return (
+      <AppText color="textMuted" style={styles.placeholder}>
+        {isSearching ? 'Looking for GPS…' : 'No position recorded'}
+      </AppText>
+    );
+  }
+  return (
+    <View style={styles.row}>
+      <AppText variant="cardTitle" selectable style={styles.grow}>
+        {formatCoordinates(position)}
+      </AppText>
+      <IconButton
+        icon="close-circle-outline"
+        label="Clear position"
+        color="textMuted"
+        onPress={onClear}
+        style={styles.inset}
+      />
+    </View>
+  );
+}
+
+export function CaptureProgress({ remainingSeconds }) {
+  return (
+    <View style={styles.row}>
+      <View style={styles.grow}>
+        <ProgressBar
+          fraction={1 - remainingSeconds / CAPTURE_SECONDS}
+          label="Finding the best position"
+        />
+      </View>
+      <AppText variant="helper" color="textMuted" style={styles.countdown}>
+        {`Stay at the stone · ${remainingSeconds} s`}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  grow: { flex: 1 },
+  // As high as the coordinates, so that the first fix does not move the buttons.
+  placeholder: { paddingVertical: 1 },
+  inset: { margin: -spacing.md, marginLeft: 0 },
+  countdown: { maxWidth: '70%', fontVariant: ['tabular-nums'] },
+});

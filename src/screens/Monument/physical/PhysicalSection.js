@@ -1,0 +1,52 @@
+import { AppText } from '../../../components/AppText.js';
+import { Card } from '../../../components/Card.js';
+import { FieldRow } from '../../../components/Field.js';
+import { RecordField } from '../../../components/RecordField.js';
+import { parseDimension } from '../../../models/parseDimension.js';
+import { ConditionField } from './ConditionField.js';
+import { PreviousStoneOffer } from './PreviousStoneOffer.js';
+import { TermField } from './TermField.js';
+import { MATERIALS, SHAPES } from './vocabulary.js';
+
+const DIMENSION_LABELS = { heightCm: 'Height', widthCm: 'Width', thicknessCm: 'Thickness' };
+
+export function PhysicalSection({ monumentId }) {
+  return (
+    <Card
+      title="Physical"
+      icon="ruler"
+      accessory={
+        <AppText variant="helper" color="textMuted">
+          Sizes in cm
+        </AppText>
+      }
+    >
+      <FieldRow minChildWidth={76}>
+        {Object.entries(DIMENSION_LABELS).map(([field, label]) => (
+          <RecordField
+            key={field}
+            monumentId={monumentId}
+            field={field}
+            label={label}
+            accessibilityHint="In centimetres"
+            parse={parseDimension}
+            keyboardType="decimal-pad"
+          />
+        ))}
+      </FieldRow>
+      <PreviousStoneOffer monumentId={monumentId} />
+      <FieldRow minChildWidth={148}>
+        <TermField monumentId={monumentId} field="material" label="Material" terms={MATERIALS} />
+        <ConditionField monumentId={monumentId} />
+      </FieldRow>
+      <TermField monumentId={monumentId} field="shape" label="Shape" terms={SHAPES} />
+      <RecordField monumentId={monumentId} field="decoration" label="Decoration" multiline />
+      <RecordField
+        monumentId={monumentId}
+        field="conditionNotes"
+        label="Condition notes"
+        multiline
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,30 @@
+export const MATERIALS = [
+  'sandstone',
+  'limestone',
+  'granite',
+  'marble',
+  'basalt',
+  'slate',
+  'fieldstone',
+  'concrete',
+  'terrazzo',
+  'brick',
+  'metal',
+  'wood',
+];
+
+export const SHAPES = [
+  'round-topped stele',
+  'rectangular stele',
+  'gabled stele',
+  'shouldered stele',
+  'double stele',
+  'flat slab',
+  'obelisk',
+  'column',
+  'tree trunk',
+  'sarcophagus',
+  'boulder',
+  'plaque',
+  'mausoleum',
+];
