@@ -1,10 +1,11 @@
-import { fromLocalDate } from './dayNumbers.js';
-import { toHebrewDate } from './hebrewCalendar.js';
+import { getHebrewYear } from './hebrewCalendar.js';
 import { createCandidates } from './reader/createCandidates.js';
 import { findCivilDates } from './reader/findCivilDates.js';
 import { groupByPerson } from './reader/groupByPerson.js';
+import { quoteEvent, quoteWords } from './reader/quoteWords.js';
 import { readMentions } from './reader/readMentions.js';
 import { resolveEvents } from './reader/resolveEvents.js';
+import { splitColumns } from './reader/splitColumns.js';
 import { splitWords } from './reader/splitWords.js';
 import { tokenize } from './reader/tokenize.js';
 
@@ -22,51 +23,32 @@ import { tokenize } from './reader/tokenize.js';
  * `today` selects the millennium of a year written without thousands.
  */
 export function findHebrewDates(lines, { today = new Date() } = {}) {
+  const context = { currentYear: getHebrewYear(today), civilDates: findCivilDates(lines) };
+  return splitColumns(lines)
+    .flatMap((columnLines) => readPersons(columnLines, context))
+    .flatMap((candidates, personIndex) =>
+      candidates.map((candidate) => ({ ...candidate, personIndex })),
+    )
+    .sort(compareByLikelihood);
+}
+
+/** Returns one list of candidates per person. */
+function readPersons(lines, context) {
   const words = splitWords(lines);
   const mentions = readMentions(tokenize(words), words);
-  if (mentions.length === 0) return [];
+  const persons = groupByPerson(resolveEvents(mentions, context));
 
-  const civilDates = findCivilDates(lines);
-  const currentYear = toHebrewDate(fromLocalDate(today)).year;
-  const persons = groupByPerson(resolveEvents(mentions, { currentYear, civilDates }));
-
-  const candidates = persons.flatMap((events, personIndex) => {
-    const firstWordIndex = (persons[personIndex - 1]?.at(-1).mention.lastWordIndex ?? -1) + 1;
+  return persons.map((events, index) => {
+    const firstWordIndex = (persons[index - 1]?.at(-1).mention.lastWordIndex ?? -1) + 1;
     const lastWordIndex = events.at(-1).mention.lastWordIndex;
     const personText = quoteWords(lines, words[firstWordIndex], words[lastWordIndex]).text;
 
     return events.flatMap((event) => {
       const source = quoteEvent(lines, words, event);
-      return createCandidates(event, civilDates, words).map((candidate) => ({
-        ...candidate,
-        source,
-        personIndex,
-        personText,
-      }));
+      const candidates = createCandidates(event, context.civilDates, words);
+      return candidates.map((candidate) => ({ ...candidate, source, personText }));
     });
   });
-  return candidates.sort(compareByLikelihood);
-}
-
-/** A death that takes its month or year from the burial is quoted together with it. */
-function quoteEvent(lines, words, { mention, partner }) {
-  const quotedMentions = partner && !mention.year ? [mention, partner] : [mention];
-  const firstWordIndex = Math.min(
-    ...quotedMentions.map((quoted) => quoted.firstDetailWordIndex ?? quoted.firstWordIndex),
-  );
-  const lastWordIndex = Math.max(...quotedMentions.map((quoted) => quoted.lastWordIndex));
-  return quoteWords(lines, words[firstWordIndex], words[lastWordIndex]);
-}
-
-function quoteWords(lines, firstWord, lastWord) {
-  const quotedLines = lines.slice(firstWord.lineIndex, lastWord.lineIndex + 1);
-  quotedLines[quotedLines.length - 1] = quotedLines.at(-1).slice(0, lastWord.end);
-  quotedLines[0] = quotedLines[0].slice(firstWord.start);
-  return {
-    text: quotedLines.join(' ').replace(/\s+/g, ' '),
-    firstLineIndex: firstWord.lineIndex,
-    lastLineIndex: lastWord.lineIndex,
-  };
 }
 
 function compareByLikelihood(first, second) {
@@ -74,7 +56,7 @@ function compareByLikelihood(first, second) {
   return (
     compareBy((candidate) => candidate.eventType === 'birth') ||
     compareBy((candidate) => candidate.personIndex) ||
-    compareBy((candidate) => candidate.gregorianDate === null) ||
-    compareBy((candidate) => candidate.eventType === 'burial')
+    compareBy((candidate) => candidate.eventType === 'burial') ||
+    compareBy((candidate) => candidate.gregorianDate === null)
   );
 }

@@ -22,10 +22,19 @@ export function formatHebrewDate({ year, month, day }) {
   return [day, month && HEBREW_MONTH_NAMES[month].latin, year].filter(Boolean).join(' ');
 }
 
-/** Returns כ״ג אייר ה׳תרנ״ב. The thousands are written, so the text has one reading. */
+/** Returns כ״ג אייר ה׳תרנ״ב, leaving out the parts that are null. */
 export function formatHebrewDateInLetters({ year, month, day }) {
+  const parts = [
+    day && formatHebrewNumeral(day),
+    month && HEBREW_MONTH_NAMES[month].hebrew,
+    year && formatHebrewYear(year),
+  ];
+  return parts.filter(Boolean).join(' ');
+}
+
+/** Writes the thousands too, so that the year has one reading. */
+export function formatHebrewYear(year) {
   const thousands = formatHebrewNumeral(Math.floor(year / 1000));
   const shortYear = year % 1000;
-  const yearText = shortYear ? thousands + formatHebrewNumeral(shortYear) : `${thousands} אלפים`;
-  return `${formatHebrewNumeral(day)} ${HEBREW_MONTH_NAMES[month].hebrew} ${yearText}`;
+  return shortYear ? thousands + formatHebrewNumeral(shortYear) : `${thousands} אלפים`;
 }

@@ -6,9 +6,18 @@ export const MONTH_NAMES = [
 
 /** Formats a partial ISO date as "20 May 1892", "Mar 1874" or "1868"; '' stays ''. */
 export function formatPartialDate(isoDate) {
+  return joinDateParts(isoDate, (month) => MONTH_NAMES[month - 1].slice(0, 3));
+}
+
+/** As `formatPartialDate`, with the full name of the month. */
+export function formatLongDate(isoDate) {
+  return joinDateParts(isoDate, (month) => MONTH_NAMES[month - 1]);
+}
+
+function joinDateParts(isoDate, formatMonth) {
   if (isoDate === '') return '';
   const [year, month, day] = isoDate.split('-').map(Number);
-  return [day, month && MONTH_NAMES[month - 1].slice(0, 3), year].filter(Boolean).join(' ');
+  return [day, month && formatMonth(month), year].filter(Boolean).join(' ');
 }
 
 /** Returns the partial ISO form; `month` and `day` are optional. */

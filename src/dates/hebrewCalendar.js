@@ -13,6 +13,19 @@ import { fromLocalDate, toGregorianDate } from './dayNumbers.js';
 export const MIN_HEBREW_YEAR = 4760;
 export const MAX_HEBREW_YEAR = 5861;
 
+export function isSupportedYear(year) {
+  return year >= MIN_HEBREW_YEAR && year <= MAX_HEBREW_YEAR;
+}
+
+/** Returns the latest year up to `currentYear` that ends in `shortYear`, a year without thousands. */
+export function addThousands(shortYear, currentYear) {
+  return currentYear - ((currentYear - shortYear) % 1000);
+}
+
+export function getHebrewYear(localDate) {
+  return toHebrewDate(fromLocalDate(localDate)).year;
+}
+
 /** Returns the months of `year`, from Tishri to Elul. */
 export function listMonths(year) {
   return getJewishMonthsInOrder(year).slice(1);

@@ -1,5 +1,6 @@
 import { getWeekday, toGregorianDate } from '../dayNumbers.js';
 import {
+  addThousands,
   countDaysInMonth,
   fromHebrewDate,
   listMonths,
@@ -16,7 +17,7 @@ export function listYears({ value, isCivil, offset = 0 }, currentYear) {
   if (isCivil) return [value + CIVIL_YEAR_OFFSET, value + CIVIL_YEAR_OFFSET + 1];
   if (value >= 1000) return [value + offset];
 
-  const latestYear = currentYear - ((currentYear - value) % 1000);
+  const latestYear = addThousands(value, currentYear);
   return [latestYear, latestYear - 1000]
     .filter((year) => year >= MIN_HEBREW_YEAR)
     .map((year) => year + offset);

@@ -8,7 +8,7 @@ const DAYS_PER_WEEK = 7;
 // Abbreviations such as ת״ב and ש״ע are numerals too.
 function isYear(tokens, index) {
   const { followsYearWord, word } = tokens[index];
-  return word.hasGershayim && (followsYearWord || tokens[index + 1]?.type === 'era');
+  return followsYearWord || (word.key.startsWith('ת') && tokens[index - 1]?.type === 'month');
 }
 
 /** כ״ג אייר, י״ג בו, and "Iyar 23". */

@@ -12,8 +12,12 @@ const MAX_SKIPPED_WORD_COUNT = 5;
 const DATE_FIELDS = ['day', 'month', 'newMoon', 'festival'];
 
 function readEvent(tokens, index) {
-  const { type, eventType } = tokens[index];
-  return type === 'event' ? { length: 1, fields: { eventType } } : null;
+  const { type, eventType, word } = tokens[index];
+  if (type !== 'event') return null;
+  // "geb." usually introduces a maiden name or a civil date, so it labels only what follows at once.
+  const needsAdjacentDate = !/[א-ת]/.test(word.key);
+  const followsGap = tokens[index - 1]?.type === 'gap';
+  return { length: 1, fields: { eventType, needsAdjacentDate, followsGap } };
 }
 
 function readNextDay(tokens, index) {
@@ -118,7 +122,8 @@ export function countWordsBetween(first, second) {
 
 function canExtend(mention, part) {
   const distance = countWordsBetween(mention, part);
-  if (part.eventType) return isSameOccasion(mention, part) && distance <= MAX_SKIPPED_WORD_COUNT;
+  if (mention.needsAdjacentDate && !hasDetails(mention) && distance > 0) return false;
+  if (part.eventType) return isSameOccasion(mention, part, distance);
 
   const maxDistance = part.year?.isIntroduced ? 4 * MAX_SKIPPED_WORD_COUNT : MAX_SKIPPED_WORD_COUNT;
   if (distance > maxDistance || (mention.year && hasDateField(mention) && distance > 0))
@@ -128,8 +133,12 @@ function canExtend(mention, part) {
   return !['day', 'newMoon', 'festival'].some((name) => mention[name] && part[name]);
 }
 
-/** "Died and was buried on…" and "passed away and died on…" introduce one date. */
-function isSameOccasion(mention, part) {
+/** "Died and was buried on…" and "passed away and died on…" introduce one date, unless text is lost between. */
+function isSameOccasion(mention, part, distance) {
+  if (distance > MAX_SKIPPED_WORD_COUNT || part.followsGap) return false;
+  // "In the year … he died on…"
+  if (!mention.eventType) return distance === 0 && Boolean(mention.year) && !hasDateField(mention);
+
   const isFuneralEvent = part.eventType === 'death' || part.eventType === 'burial';
   return mention.eventType === 'death' && isFuneralEvent && !hasDetails(mention);
 }
@@ -138,7 +147,8 @@ function extendMention(mention, part) {
   if (!hasDetails(mention)) mention.firstDetailWordIndex = part.firstWordIndex;
   // A year after the day replaces one before it, which may be an age or a title.
   const isYearFirst = Boolean(mention.year) && !hasDateField(mention) && hasDateField(part);
-  const { firstWordIndex, eventType, isIntroduced } = mention;
+  const { firstWordIndex, isIntroduced } = mention;
+  const eventType = mention.eventType ?? part.eventType;
   const month = part.day ? (part.month ?? mention.month) : (mention.month ?? part.month);
   const weekday = mention.weekday ?? part.weekday;
 

@@ -1,4 +1,4 @@
-import { MAX_HEBREW_YEAR, MIN_HEBREW_YEAR } from '../hebrewCalendar.js';
+import { isSupportedYear } from '../hebrewCalendar.js';
 import { readYearLetters } from './readYearLetters.js';
 
 const MAX_AGE = 130;
@@ -29,10 +29,6 @@ export function readYear(tokens, index, context) {
   const isIntroduced = Boolean(era || token.followsYearWord);
   if (year.value >= 1000 && !year.isCivil && !isSupportedYear(year.value)) return null;
   return { length: length + (era ? 1 : 0), fields: { year: { ...year, isIntroduced } } };
-}
-
-function isSupportedYear(value) {
-  return value >= MIN_HEBREW_YEAR && value <= MAX_HEBREW_YEAR;
 }
 
 function readDigits({ isInDigits, value }, { followsDate }) {

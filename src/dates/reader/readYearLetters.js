@@ -5,7 +5,7 @@ const DAUGHTER = 'בת';
 const FULL_YEAR = /^[דה]?ת[י-ת]./;
 const NON_NUMERAL_TYPES = new Set(['gap', 'era', 'closing', 'event', 'month']);
 // "In", "and", or the word שנת, which may share its last letter with the year: שנתרנ״ב.
-const YEAR_PREFIX = /^(?:[בו](?=[דה]?[תשרק]|[א-צ]{2}$)|[בל]?שנ(?=ת[שרק])|[בל]?שנת(?=ה?ת))/;
+const YEAR_PREFIX = /^(?:[בו](?=[דה]?ת|[דה]?[שרק]?[י-צ][א-ט]?$)|[בל]?שנ(?=ת[שרק])|[בל]?שנת(?=ה?ת))/;
 // A last letter may be spelled by its name: תקנו״ן is 550.
 const LETTER_NAME = /(?<=^ת.*)(?:יוד|למד|ממ|נונ|סמכ|עינ|צדיק?|ויו|זינ|חית|טית)$/;
 

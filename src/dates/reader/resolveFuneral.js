@@ -36,7 +36,10 @@ function shareParts(mention, partner, direction) {
 
   if (mention.newMoon && !partner.day) {
     shared.newMoon = { ...mention.newMoon, month: getMonth(partner) };
-  } else if (mention.day && (earlier.day ?? 0) <= (later.day ?? 0) && !partner.festival?.isEve) {
+  } else if (
+    (earlier.day ?? 0) <= (later.day ?? 0) &&
+    (mention.day || partner.day > MAX_COUNTED_DISTANCE)
+  ) {
     shared.month = getMonth(partner);
   }
   return shared;
@@ -66,8 +69,11 @@ function findNearbyDay(mention, partner, nearbyDays, direction) {
 
   const day = mention.day ?? (mention.newMoon && (mention.newMoon.isEve ? 29 : 1));
   if (day) return nearbyDays.find((dayNumber) => toHebrewDate(dayNumber).day === day);
+
+  // Counting from a date that contradicts its own weekday would pass its error on.
+  const partnerWeekday = getWeekday(nearbyDays[0]);
+  if (partner.weekday && partner.weekday !== partnerWeekday) return undefined;
   if (mention.weekday) {
-    const partnerWeekday = partner.weekday ?? getWeekday(nearbyDays[0]);
     const distance = ((mention.weekday - partnerWeekday) * direction + 7) % 7;
     return distance <= MAX_COUNTED_DISTANCE ? nearbyDays[distance] : undefined;
   }

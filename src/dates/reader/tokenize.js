@@ -2,8 +2,9 @@ import { isStandardNumeral, sumLetters } from '../hebrewNumerals.js';
 import { lookUpPhrase, splitPrefixes } from './lookUpPhrase.js';
 
 const DAY_PREFIX = /^ו?[בל]?$/;
+const ERA_KEYS = ['לפק', 'לפרט'];
 const DAY_WORD = { type: 'prefix', flags: { followsDayWord: true } };
-const UNITS_BEFORE_TENS = /^[א-ט][יכ]$/;
+const UNITS_BEFORE_TENS = /^(ב?)([א-ט][יכ])$/;
 
 /**
  * Turns words into tokens. A token has a `type`, the fields of its vocabulary entry, its first
@@ -36,17 +37,25 @@ function classifyWords(words, index) {
   const word = words[index];
   if (word.isDamaged) return { token: { type: 'gap' } };
 
+  if (isYearWithThousands(word)) return { token: { type: 'other' } };
   if (isAbbreviatedDayWord(words, index)) return { token: DAY_WORD };
 
   const phrase = lookUpPhrase(words, index);
   const numeral = readNumeral(word);
-  // Without a prefix, a numeral is likelier than a phrase with one: ל״ה is 35.
-  const isNumeralLikelier = numeral?.prefix === '' && phrase?.prefix && word.key.length <= 2;
+  // Many abbreviations are numerals too: ל״ח is 38 before it is "of the month", and ת״ב לפ״ק is 402.
+  const isNumeralLikelier =
+    numeral?.prefix === '' &&
+    ((phrase?.prefix && word.key.length <= 2) || ERA_KEYS.includes(words[index + 1]?.key));
   return (
     findWordAcrossLines(words, index) ??
     (isNumeralLikelier ? numeral : phrase) ??
     numeral ?? { token: { type: 'other' } }
   );
+}
+
+/** Such a year may share its letters with an abbreviation: ה׳ר״ח is 5208. */
+function isYearWithThousands({ key, hasThousandsPrefix }) {
+  return hasThousandsPrefix && key.startsWith('ה') && isStandardNumeral(key.slice(1));
 }
 
 /** י׳ before a weekday abbreviates יום; elsewhere it is 10. */
@@ -68,14 +77,15 @@ function findWordAcrossLines(words, index) {
 }
 
 function readNumeral({ key, hasGershayim }) {
-  if (hasGershayim && UNITS_BEFORE_TENS.test(key)) {
-    return { token: { type: 'number', value: sumLetters(key) }, prefix: '' };
+  const [, prefix, reversedLetters] = (hasGershayim && UNITS_BEFORE_TENS.exec(key)) || [];
+  if (reversedLetters) {
+    return { token: { type: 'number', value: sumLetters(reversedLetters) }, prefix };
   }
   if (/^\d{1,4}$/.test(key)) {
     return { token: { type: 'number', value: Number(key), isInDigits: true } };
   }
   const reading = splitPrefixes(key).find(
-    ({ prefix, stem }) => DAY_PREFIX.test(prefix) && isStandardNumeral(stem),
+    (parts) => DAY_PREFIX.test(parts.prefix) && isStandardNumeral(parts.stem),
   );
   if (!reading) return null;
   return { token: { type: 'number', value: sumLetters(reading.stem) }, prefix: reading.prefix };
