@@ -11,9 +11,11 @@ const NO_BYTES = new Uint8Array(0);
 const clampToZipTime = (time) =>
   Math.min(Math.max(time, Date.UTC(1980, 0, 3)), Date.UTC(2099, 0, 1));
 
-function* splitBytes(bytes) {
-  for (let offset = 0; offset < bytes.length; offset += CHECKSUM_CHUNK_SIZE) {
-    yield bytes.subarray(offset, offset + CHECKSUM_CHUNK_SIZE);
+const getChunkSize = (crc32) => (crc32 === null ? CHECKSUM_CHUNK_SIZE : COPY_CHUNK_SIZE);
+
+function* splitBytes(bytes, chunkSize) {
+  for (let offset = 0; offset < bytes.length; offset += chunkSize) {
+    yield bytes.subarray(offset, offset + chunkSize);
   }
 }
 
@@ -52,16 +54,19 @@ export function createZipWriter(writer, { modifiedAt, yieldIfDue }) {
    */
   async function addFile(name, reader, { sizeBytes = null, crc32 = null, onChunk } = {}) {
     const knownCrc = sizeBytes === reader.size ? crc32 : null;
-    const chunkSize = knownCrc === null ? CHECKSUM_CHUNK_SIZE : COPY_CHUNK_SIZE;
     try {
-      await addChunks(name, readChunks(reader, chunkSize), { crc32: knownCrc, onChunk });
+      await addChunks(name, readChunks(reader, getChunkSize(knownCrc)), {
+        crc32: knownCrc,
+        onChunk,
+      });
     } finally {
       reader.close();
     }
   }
 
   return {
-    addBytes: (name, bytes, options) => addChunks(name, splitBytes(bytes), options),
+    addBytes: (name, bytes, { crc32 = null, onChunk } = {}) =>
+      addChunks(name, splitBytes(bytes, getChunkSize(crc32)), { crc32, onChunk }),
     addChunks,
     addFile,
     finish: () => zip.end(),

@@ -21,3 +21,7 @@ export const updateSettings =
     await database.write((connection) => saveSettings(connection, changes));
     dispatch(settingsChanged(changes));
   };
+
+/** Shows the result of a backup or a snapshot, also when a full disk keeps it from being stored. */
+export const recordTaskResult = (changes) => (dispatch) =>
+  dispatch(updateSettings(changes)).catch(() => dispatch(settingsChanged(changes)));

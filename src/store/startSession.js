@@ -1,10 +1,13 @@
 import { openDatabase } from '../database/openDatabase.js';
 import { getSettings } from '../database/settingsRepository.js';
+import { AppError } from '../models/AppError.js';
 import { createTaskQueue } from '../models/createTaskQueue.js';
 import { purgePhotoFiles } from '../photos/purgePhotoFiles.js';
+import { RECOVERY_DIRECTORY } from '../storage/paths.js';
 import { clearTemporaryFiles } from '../storage/writeFile.js';
 import { createAppStore } from './createAppStore.js';
 import { createAutosave } from './createAutosave.js';
+import { startAutoSnapshots } from './startAutoSnapshots.js';
 
 function startBackgroundFlush(store, { autosave, system }) {
   return system.subscribeToAppState((isActive) => {
@@ -13,7 +16,7 @@ function startBackgroundFlush(store, { autosave, system }) {
 }
 
 // Each is called with `(store, services)` and returns a function that stops it.
-const BACKGROUND_TASKS = [startBackgroundFlush];
+const BACKGROUND_TASKS = [startBackgroundFlush, startAutoSnapshots];
 
 /**
  * Opens the database and returns `{ store, services, stop }`, where `services` is `deviceServices`
@@ -21,6 +24,9 @@ const BACKGROUND_TASKS = [startBackgroundFlush];
  * database file.
  */
 export async function startSession(deviceServices, { onCorruption } = {}) {
+  if (deviceServices.files.list(RECOVERY_DIRECTORY).length > 0) {
+    throw new AppError('DATABASE_CORRUPT', 'the recovery of a corrupt database is unfinished');
+  }
   const database = await openDatabase(deviceServices.sqlite, { onCorruption });
   const services = { ...deviceServices, database, enqueuePhotoTask: createTaskQueue() };
   let settings;
