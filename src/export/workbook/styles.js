@@ -1,0 +1,43 @@
+// The free edition of xlsx writes no cell styles, so this replaces its xl/styles.xml.
+import { XML_DECLARATION } from '../escapeXml.js';
+
+/** Indexes into cellXfs. */
+export const STYLES = { number: 1, text: 2, rightToLeftText: 3, link: 4, heading: 5 };
+
+// Number format 49 is "Text": 007, 3-12 and =A1 stay as they are, also after an edit in Excel.
+const formatTextStyle = (fontId, fillId, alignment = '') =>
+  `<xf numFmtId="49" fontId="${fontId}" fillId="${fillId}" borderId="0" xfId="0" applyNumberFormat="1" applyFont="1" applyFill="1" applyAlignment="1"><alignment vertical="top" wrapText="1" ${alignment}/></xf>`;
+
+export const STYLES_XML = `${XML_DECLARATION}<styleSheet xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main">
+<fonts count="3">
+<font><sz val="12"/><name val="Calibri"/></font>
+<font><b/><sz val="12"/><color rgb="FF1F2328"/><name val="Calibri"/></font>
+<font><u/><sz val="12"/><color rgb="FF0757B8"/><name val="Calibri"/></font>
+</fonts>
+<fills count="3">
+<fill><patternFill patternType="none"/></fill>
+<fill><patternFill patternType="gray125"/></fill>
+<fill><patternFill patternType="solid"><fgColor rgb="FFFFF1D9"/></patternFill></fill>
+</fills>
+<borders count="1"><border><left/><right/><top/><bottom/><diagonal/></border></borders>
+<cellStyleXfs count="1"><xf numFmtId="0" fontId="0" fillId="0" borderId="0"/></cellStyleXfs>
+<cellXfs count="6">
+<xf numFmtId="0" fontId="0" fillId="0" borderId="0" xfId="0"/>
+<xf numFmtId="0" fontId="0" fillId="0" borderId="0" xfId="0" applyAlignment="1"><alignment vertical="top"/></xf>
+${formatTextStyle(0, 0)}
+${formatTextStyle(0, 0, 'horizontal="right" readingOrder="2"')}
+${formatTextStyle(2, 0)}
+${formatTextStyle(1, 2)}
+</cellXfs>
+<cellStyles count="1"><cellStyle name="Normal" xfId="0" builtinId="0"/></cellStyles>
+</styleSheet>`;
+
+const HEBREW_LETTER = /[א-ת]/;
+const LINE_STARTING_IN_HEBREW = /^[^\p{L}\n]*[א-ת]/gmu;
+
+/** A cell has one direction, so it reads right to left when at least half of its lines do. */
+export function getTextStyle(text) {
+  if (!HEBREW_LETTER.test(text)) return STYLES.text;
+  const hebrewLineCount = text.match(LINE_STARTING_IN_HEBREW)?.length ?? 0;
+  return 2 * hebrewLineCount >= text.split('\n').length ? STYLES.rightToLeftText : STYLES.text;
+}
