@@ -7,7 +7,7 @@ import { Touchable } from './Touchable.js';
 const TRACK_PADDING = 3;
 
 /** `options` are `{ value, label, title? }`: `title`, when given, is shown in place of `label`. */
-export function SegmentedControl({ label, options, value, onChange, style }) {
+export function SegmentedControl({ label, options, value, onChange, isDisabled, style }) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
@@ -19,6 +19,7 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
             role="radio"
             label={option.label}
             aria-checked={isSelected}
+            isDisabled={isDisabled}
             hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}

@@ -4,6 +4,7 @@ import { AppError } from '../models/AppError.js';
 import { createTaskQueue } from '../models/createTaskQueue.js';
 import { purgePhotoFiles } from '../photos/purgePhotoFiles.js';
 import { RECOVERY_DIRECTORY } from '../storage/paths.js';
+import { removeExpiredExportFiles } from '../storage/exportFiles.js';
 import { clearTemporaryFiles } from '../storage/writeFile.js';
 import { createAppStore } from './createAppStore.js';
 import { createAutosave } from './createAutosave.js';
@@ -33,6 +34,7 @@ export async function startSession(deviceServices, { onCorruption } = {}) {
   try {
     settings = await database.read(getSettings);
     clearTemporaryFiles(services.files);
+    removeExpiredExportFiles(services);
   } catch (error) {
     await database.close();
     throw error;
