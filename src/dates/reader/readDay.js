@@ -81,7 +81,7 @@ export function readFestival(tokens, index) {
 }
 
 /** יום ב׳, ש״ק, ערב שבת, ג׳ בשבת, and the first number of ב׳ ד׳ טבת. */
-export function readWeekday(tokens, index) {
+export function readWeekday(tokens, index, context) {
   const [token, next] = [tokens[index], tokens[index + 1]];
   if (token.type === 'weekday') {
     const isSabbath = token.weekday === 7;
@@ -95,14 +95,23 @@ export function readWeekday(tokens, index) {
 
   const fields = { weekday: number.value };
   if (next?.type === 'weekday' && next.prefix === 'ב') return { length: 2, fields };
-  const precedesDay = ['number', 'newMoon', 'festival'].includes(next?.type) && !(next.value > 49);
-  return token.followsDayWord || precedesDay ? { length: 1, fields } : null;
+  if (token.followsDayWord) return { length: 1, fields };
+
+  const rules = [
+    readNewMoon,
+    readFestival,
+    readDayAndMonth,
+    ...(context.followsPart ? [readDayNumber] : []),
+  ];
+  const precedesDay = !token.isSpelledOut && rules.some((rule) => rule(tokens, index + 1));
+  return precedesDay ? { length: 1, fields } : null;
 }
 
 /** A day whose month is given elsewhere: נפטר יום ד׳ כ״ה ונקבר כ״ו אלול. */
 export function readDayAlone(tokens, index, context) {
   const number = readDayNumber(tokens, index);
-  if (!number || tokens[index].isInDigits) return null;
+  const { isInDigits, word } = tokens[index];
+  if (!number || isInDigits || (word.key === 'ו' && !word.isMarked)) return null;
 
   const next = tokens[index + number.length];
   const isExpected = tokens[index].followsDayWord || (context.followsPart && !context.followsDate);

@@ -55,6 +55,17 @@ describe('death and burial', () => {
     expect(listEvents('נפטר ונקבר כ״ג אייר תרנ״ב')).toEqual([['death', '1892-05-20']]);
   });
 
+  test('a burial after a lost death date is not called a death', () => {
+    expect(listEvents('נפטר [...] ונקבר כ״ג אייר תרנ״ב')).toEqual([['burial', '1892-05-20']]);
+  });
+
+  test('a death is not counted from a burial that contradicts its weekday', () => {
+    expect(listEvents('נפטר בש״ק ונקבר יום א׳ כ״ג אייר תרנ״ב')).toEqual([
+      ['death', null],
+      ['burial', '1892-05-20'],
+    ]);
+  });
+
   test('a burial alone is not called a death', () => {
     expect(listEvents('נקבר כ״ג אייר תרנ״ב')).toEqual([['burial', '1892-05-20']]);
   });
@@ -95,6 +106,13 @@ describe('a stone for several persons', () => {
     ]);
   });
 
+  test('is read column by column', () => {
+    expect(listEvents('נפטר כ״ג // נפטרה ג׳', 'אייר תרנ״ב // אב תר״ס', 'תנצב״ה')).toEqual([
+      ['death', '1892-05-20'],
+      ['death', '1900-07-29'],
+    ]);
+  });
+
   test('is not assumed from a repeated date', () => {
     expect(listEvents('נפטר כ״ג אייר תרנ״ב', 'gest. 23 Ijar 5652')).toEqual([
       ['death', '1892-05-20'],
@@ -123,6 +141,10 @@ describe('uncertainty', () => {
     expect(findDates('נפטר יום ג׳ כ״ג אייר תרנ״ב')[0].warnings).toEqual([
       { code: 'WEEKDAY_MISMATCH', writtenWeekday: 3 },
     ]);
+  });
+
+  test('does not take a title for a weekday', () => {
+    expect(listDatesWithWarnings('משה ב׳ כ׳ יצחק', 'כ״ג אייר תרנ״ב')).toEqual([['1892-05-20']]);
   });
 
   test('offers both Adars of a leap year', () => {

@@ -1,6 +1,6 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { shallowEqual, useSelector, useStore } from 'react-redux';
 import { AppText } from '../../../components/AppText.js';
 import { Button } from '../../../components/Button.js';
 import { Card } from '../../../components/Card.js';
@@ -12,9 +12,6 @@ import { spacing } from '../../../theme/tokens.js';
 import { PersonCard } from './PersonCard.js';
 import { useEpitaphSuggestions } from './useEpitaphSuggestions.js';
 
-// A second press this soon is a double tap, not a second person.
-const DOUBLE_TAP_INTERVAL_MS = 400;
-
 function describeEmptyState(suggestions) {
   return suggestions.some((suggestion) => suggestion.choices.length > 0)
     ? 'The epitaph has a Hebrew date. Add a person to convert it.'
@@ -22,23 +19,22 @@ function describeEmptyState(suggestions) {
 }
 
 export const PersonsSection = memo(function PersonsSection({ monumentId }) {
-  const dispatch = useDispatch();
-  const { ids, clock } = useServices();
+  const store = useStore();
+  const { ids } = useServices();
   const personIds = useSelector(
     (state) => selectChildren(state, monumentId, 'persons').map((person) => person.id),
     shallowEqual,
   );
   const suggestions = useEpitaphSuggestions(monumentId);
-  const [addedPerson, setAddedPerson] = useState(null);
+  const [addedPersonId, setAddedPersonId] = useState(null);
 
   function addPerson() {
-    const addedAt = clock.now();
-    const isDoubleTap = addedPerson && addedAt - addedPerson.addedAt < DOUBLE_TAP_INTERVAL_MS;
-    if (isDoubleTap) return;
+    // The second press of a double tap arrives before the first person has rendered.
+    if (selectChildren(store.getState(), monumentId, 'persons').length > personIds.length) return;
 
     const child = { ...PERSON_DEFAULTS, id: ids.createId() };
-    setAddedPerson({ id: child.id, addedAt });
-    dispatch(childAdded({ monumentId, collection: 'persons', child }));
+    setAddedPersonId(child.id);
+    store.dispatch(childAdded({ monumentId, collection: 'persons', child }));
   }
 
   const addButton = <Button title="Add person" icon="account-plus-outline" onPress={addPerson} />;
@@ -60,7 +56,7 @@ export const PersonsSection = memo(function PersonsSection({ monumentId }) {
           personId={personId}
           order={order}
           personCount={personIds.length}
-          isNew={personId === addedPerson?.id}
+          isNew={personId === addedPersonId}
           suggestions={suggestions}
         />
       ))}
