@@ -16,7 +16,7 @@ function createSearchColumns({ monument, persons, epitaphBlocks }) {
     ...epitaphBlocks.flatMap((block) => [block.lines.join('\n'), block.translation]),
   ].map(foldSearchWords);
   const fields = [...nameFields, ...otherFields];
-  const signature = createSignature(fields.map((words) => words.join('')));
+  const signature = createSignature(fields);
   return {
     ...Object.fromEntries(SIGNATURE_COLUMNS.map((column, index) => [column, signature[index]])),
     indexedNames: nameFields.map(encodeWords).join(''),

@@ -5,6 +5,8 @@ CREATE TRIGGER versionMonumentOn${event} AFTER ${event} ON monuments BEGIN
     ON CONFLICT (id) DO UPDATE SET dataVersion = excluded.dataVersion;
 END;`;
 
+import { SIGNATURE_COLUMNS } from './createMonumentSummary.js';
+
 export const SCHEMA_V1 = `
 CREATE TABLE catalogs (
   id TEXT PRIMARY KEY,
@@ -119,21 +121,13 @@ CREATE TABLE monumentSummaries (
   mainPhotoFileName TEXT,
   hasEpitaph INTEGER NOT NULL,
   storedAt TEXT NOT NULL,
-  signature0 INTEGER NOT NULL,
-  signature1 INTEGER NOT NULL,
-  signature2 INTEGER NOT NULL,
-  signature3 INTEGER NOT NULL,
-  signature4 INTEGER NOT NULL,
-  signature5 INTEGER NOT NULL,
-  signature6 INTEGER NOT NULL,
-  signature7 INTEGER NOT NULL,
+  ${SIGNATURE_COLUMNS.map((column) => `${column} INTEGER NOT NULL`).join()},
   indexedNames TEXT NOT NULL,
   indexedText TEXT NOT NULL
 );
 -- Covers the filters, their counts, the plan and the first step of a search.
 CREATE INDEX summariesByNumber ON monumentSummaries (
-  catalogId, number, condition, hasEpitaph, photoCount, lat, lon,
-  signature0, signature1, signature2, signature3, signature4, signature5, signature6, signature7
+  catalogId, number, condition, hasEpitaph, photoCount, lat, lon, ${SIGNATURE_COLUMNS.join()}
 );
 CREATE INDEX summariesByProgress ON monumentSummaries (catalogId, hasEpitaph, photoCount);
 CREATE INDEX summariesByStoredAt ON monumentSummaries (storedAt);

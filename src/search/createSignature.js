@@ -1,23 +1,35 @@
-export const SIGNATURE_LENGTH = 8;
+export const SIGNATURE_LENGTH = 16;
 
-const BITS_PER_INTEGER = 32;
-const BIT_COUNT = SIGNATURE_LENGTH * BITS_PER_INTEGER;
+// 9 bits of a hash select one of the 16 x 32 bits.
+const BIT_INDEX_WIDTH = 9;
+const BIT_INDEX_MASK = 2 ** BIT_INDEX_WIDTH - 1;
 // Fibonacci hashing: 2^32 divided by the golden ratio.
 const HASH_MULTIPLIER = 0x9e3779b1;
 
+const NUMBERS = /\p{N}+/gu;
+
+function setBit(signature, bitIndex) {
+  signature[bitIndex >>> 5] |= 1 << (bitIndex & 31);
+}
+
 /**
- * Returns a Bloom filter of the character pairs in `foldedTexts`, as 32-bit integers. A text can
- * contain a word only if its signature has every bit of the word's, so SQLite rejects most
- * monuments from an index without reading their text.
+ * Returns a Bloom filter, as 32-bit integers, of the trigrams in `phrases`, each a list of folded
+ * words. A text can contain a word only if its signature has every bit of the word's, so SQLite
+ * rejects most monuments from an index without reading their text.
  */
-export function createSignature(foldedTexts) {
+export function createSignature(phrases) {
   const signature = new Array(SIGNATURE_LENGTH).fill(0);
-  for (const text of foldedTexts) {
-    for (let index = 1; index < text.length; index += 1) {
-      const pair = (text.charCodeAt(index - 1) << 16) | text.charCodeAt(index);
-      const hash = (Math.imul(pair, HASH_MULTIPLIER) >>> 0) / 2 ** 32;
-      const bitIndex = Math.floor(hash * BIT_COUNT);
-      signature[bitIndex % SIGNATURE_LENGTH] |= 1 << Math.floor(bitIndex / SIGNATURE_LENGTH);
+  for (const words of phrases) {
+    // Letters match across word boundaries. Numbers match whole, so they keep theirs.
+    const text = words.join('_').replace(NUMBERS, ' $& ').replaceAll('_', '');
+    for (let index = 2; index < text.length; index += 1) {
+      const trigram =
+        (text.charCodeAt(index - 2) << 20) ^
+        (text.charCodeAt(index - 1) << 10) ^
+        text.charCodeAt(index);
+      const hash = Math.imul(trigram, HASH_MULTIPLIER);
+      setBit(signature, hash >>> (32 - BIT_INDEX_WIDTH));
+      setBit(signature, (hash >>> (32 - 2 * BIT_INDEX_WIDTH)) & BIT_INDEX_MASK);
     }
   }
   return signature;

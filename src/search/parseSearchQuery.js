@@ -18,6 +18,6 @@ export function parseSearchQuery(searchText) {
     number: parseMonumentNumber(searchText).value ?? null,
     phrasePatterns: createPhrasePatterns(words),
     wordPatterns: [...new Set(words)].map((word) => createPhrasePatterns([word])),
-    signature: createSignature(words),
+    signature: createSignature(words.map((word) => [word])),
   };
 }
