@@ -14,7 +14,7 @@ import {
 } from '../../src/epitaph/toolbarKeys.js';
 
 // A 390-wide phone shows this many keys of a tab without scrolling.
-const VISIBLE_TAB_KEY_COUNT = 12;
+const VISIBLE_TAB_KEY_COUNT = 8;
 // To the system keyboard, the character, and back to the keypad.
 const SYSTEM_KEYBOARD_TAP_COUNT = 3;
 

@@ -34,11 +34,11 @@ function UnavailablePhoto({ title, message }) {
   );
 }
 
-function PhotoImage({ uri, width, height, onSwipe }) {
+function PhotoImage({ uri, width, height, fillsWidth, onSwipe }) {
   const [hasFailed, setHasFailed] = useState(false);
   const zoom = useMemo(
-    () => createZoomController({ width, height }, (step) => onSwipe?.(step)),
-    [width, height, onSwipe],
+    () => createZoomController({ width, height }, (step) => onSwipe?.(step), { fillsWidth }),
+    [width, height, fillsWidth, onSwipe],
   );
 
   if (hasFailed) {
@@ -72,6 +72,7 @@ function PhotoImage({ uri, width, height, onSwipe }) {
 /**
  * Fills its parent with photo `fileName`, of `width` by `height` pixels: pinch, pan and double tap.
  * The optional `onSwipe(step)` must be stable; `step` is 1 for a swipe to the left, else -1.
+ * `fillsWidth` starts zoomed to the width of the parent.
  */
 export function ZoomablePhoto({ fileName, style, ...imageProps }) {
   const styles = useStyles();

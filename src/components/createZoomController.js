@@ -9,12 +9,14 @@ const SWIPE_MIN_DISTANCE = 64;
 /**
  * Returns the `gesture` of a zoomable photo, the `animatedStyle` that follows it without a render,
  * `toggleZoom(point)` and `handleLayout(event)`. `onSwipe(step)` reports a sideways drag of the
- * unzoomed photo: 1 to the left and -1 to the right.
+ * unzoomed photo: 1 to the left and -1 to the right. With `fillsWidth`, the photo is as wide as
+ * its viewport until the user zooms.
  */
-export function createZoomController(photoSize, onSwipe) {
+export function createZoomController(photoSize, onSwipe, { fillsWidth = false } = {}) {
   const animatedScale = new Animated.Value(1);
   const animatedOffset = new Animated.ValueXY();
   let transform = IDENTITY_TRANSFORM;
+  let hasUserZoomed = false;
   let viewportSize = { width: 1, height: 1 };
 
   function setTransform(nextTransform) {
@@ -30,13 +32,19 @@ export function createZoomController(photoSize, onSwipe) {
   }
 
   function toggleZoom(point = { x: 0, y: 0 }) {
+    hasUserZoomed = true;
     const isZoomed = transform.scale > 1;
     setTransform(isZoomed ? IDENTITY_TRANSFORM : zoomAtPoint(transform, DOUBLE_TAP_SCALE, point));
   }
 
   function handleLayout(event) {
     viewportSize = event.nativeEvent.layout;
-    setTransform(transform);
+    const fillScale =
+      (viewportSize.width * photoSize.height) / (viewportSize.height * photoSize.width);
+    const shouldFill = fillsWidth && !hasUserZoomed && Number.isFinite(fillScale);
+    setTransform(
+      shouldFill ? zoomAtPoint(transform, fillScale / transform.scale, { x: 0, y: 0 }) : transform,
+    );
   }
 
   let hasPinched = false;
@@ -45,6 +53,7 @@ export function createZoomController(photoSize, onSwipe) {
     .runOnJS(true)
     .onChange(({ scaleChange, focalX, focalY }) => {
       hasPinched = true;
+      hasUserZoomed = true;
       setTransform(zoomAtPoint(transform, scaleChange, toCenteredPoint(focalX, focalY)));
     });
 

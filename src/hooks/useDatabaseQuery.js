@@ -8,9 +8,9 @@ import { useServices } from './useServices.js';
  * Runs `query(connection)` when the screen gains focus, and again when data changes while it has
  * focus. `query` must be stable (module-level or memoized). Returns `{ data, error, isStale,
  * retry }`: `data` is undefined until the first result, and keeps the result of the previous
- * `query` while `isStale`.
+ * `query` while `isStale`. With `isLive` false, only gaining focus runs it.
  */
-export function useDatabaseQuery(query) {
+export function useDatabaseQuery(query, { isLive = true } = {}) {
   const { database } = useServices();
   const store = useStore();
   const [result, setResult] = useState({ data: undefined, error: null, query: null });
@@ -34,12 +34,12 @@ export function useDatabaseQuery(query) {
       }
 
       runQueryIfChanged();
-      const unsubscribe = store.subscribe(runQueryIfChanged);
+      const unsubscribe = store.subscribe(() => isLive && runQueryIfChanged());
       return () => {
         isCurrent = false;
         unsubscribe();
       };
-    }, [database, query, store, attempt]),
+    }, [database, query, store, attempt, isLive]),
   );
 
   return {

@@ -11,7 +11,8 @@ export const ROUTES = {
   sendCatalog: 'SendCatalog', // { catalogId }
   importCatalog: 'ImportCatalog', // { catalogId? }
   settings: 'Settings',
-  snippets: 'Snippets',
+  snippets: 'Snippets', // { script? }
+  snippetForm: 'SnippetForm', // { snippet }, without an id for a new one
   restore: 'Restore',
   about: 'About',
 };

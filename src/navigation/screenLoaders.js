@@ -21,6 +21,8 @@ export const SCREEN_LOADERS = {
     require('../screens/ImportCatalog/ImportCatalogScreen.js').ImportCatalogScreen,
   [ROUTES.settings]: () => require('../screens/Settings/SettingsScreen.js').SettingsScreen,
   [ROUTES.snippets]: () => require('../screens/Snippets/SnippetsScreen.js').SnippetsScreen,
+  [ROUTES.snippetForm]: () =>
+    require('../screens/SnippetForm/SnippetFormScreen.js').SnippetFormScreen,
   [ROUTES.restore]: () => require('../screens/Restore/RestoreScreen.js').RestoreScreen,
   [ROUTES.about]: () => require('../screens/About/AboutScreen.js').AboutScreen,
 };

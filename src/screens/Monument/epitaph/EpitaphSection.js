@@ -1,3 +1,47 @@
-export function EpitaphSection() {
-  return null;
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { AppText } from '../../../components/AppText.js';
+import { Button } from '../../../components/Button.js';
+import { Card } from '../../../components/Card.js';
+import { Touchable } from '../../../components/Touchable.js';
+import { ROUTES } from '../../../navigation/routes.js';
+import { selectChildren } from '../../../store/monumentSelectors.js';
+import { spacing } from '../../../theme/tokens.js';
+import { BlockPreview } from './BlockPreview.js';
+
+export function EpitaphSection({ monumentId }) {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  // While the editor covers this screen, its keystrokes must not render the preview.
+  const blocks = useSelector(
+    (state) => selectChildren(state, monumentId, 'epitaphBlocks'),
+    (previousBlocks, nextBlocks) => !isFocused || previousBlocks === nextBlocks,
+  );
+  const hasBlocks = blocks.length > 0;
+  const openEditor = () => navigation.navigate(ROUTES.epitaph, { monumentId });
+
+  return (
+    <Card title="Epitaph" icon="text">
+      {hasBlocks ? (
+        // Screen readers read the lines one by one, and open the editor with the button below.
+        <Touchable role="none" accessible={false} onPress={openEditor} style={styles.blocks}>
+          {blocks.map((block) => (
+            <BlockPreview key={block.id} block={block} />
+          ))}
+        </Touchable>
+      ) : (
+        <AppText color="textMuted">Copy the inscription line by line, as it is carved.</AppText>
+      )}
+      <Button
+        title={hasBlocks ? 'Edit epitaph' : 'Transcribe epitaph'}
+        icon="pencil-outline"
+        onPress={openEditor}
+      />
+    </Card>
+  );
 }
+
+const styles = StyleSheet.create({
+  blocks: { gap: spacing.lg },
+});

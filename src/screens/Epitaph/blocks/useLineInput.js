@@ -1,0 +1,86 @@
+import { useLayoutEffect, useRef } from 'react';
+import {
+  getBlock,
+  isOnLine,
+  moveCursor,
+  pressKey,
+  typeText,
+} from '../../../epitaph/editorState.js';
+import { ENTER_KEY } from '../../../epitaph/toolbarKeys.js';
+import { useServices } from '../../../hooks/useServices.js';
+import { useEditor, useEditorSelector } from '../editorStore.js';
+
+// Android reports the selections that the app sets, and during fast typing a report can arrive
+// after the next key. Reports this soon after a focus request are not the user's.
+const SELECTION_ECHO_TIMEOUT_MS = 150;
+
+/**
+ * Connects the `TextInput` of one line to the editor's cursor, and returns its props. The
+ * `selection` prop makes the native caret jump, so the selection is set once for each focus request.
+ */
+export function useLineInput({ blockId, lineIndex, text }) {
+  const editor = useEditor();
+  const { clock } = useServices();
+  const inputRef = useRef(null);
+  // A tap reports no selection when it is the same as before, and may report it before the focus.
+  const nativeSelectionRef = useRef({ start: Infinity, end: Infinity });
+  const echoDeadlineRef = useRef(0);
+  const focusRequest = useEditorSelector((state) =>
+    isOnLine(state.focusRequest, blockId, lineIndex) ? state.focusRequest : null,
+  );
+
+  useLayoutEffect(() => {
+    if (focusRequest === null) return;
+    const { start, end } = focusRequest.selection;
+    nativeSelectionRef.current = { start, end };
+    echoDeadlineRef.current = clock.now() + SELECTION_ECHO_TIMEOUT_MS;
+    inputRef.current.focus();
+    inputRef.current.setSelection(start, end);
+  }, [clock, focusRequest]);
+
+  const hasCursor = () => isOnLine(editor.getState().cursor, blockId, lineIndex);
+
+  function moveCursorToNativeSelection() {
+    const { start, end } = nativeSelectionRef.current;
+    // `text` is one keystroke behind when a report arrives before that keystroke has rendered.
+    const { length } = getBlock(editor.getState(), blockId).lines[lineIndex];
+    editor.apply(moveCursor, {
+      blockId,
+      selection: { lineIndex, start: Math.min(start, length), end: Math.min(end, length) },
+    });
+  }
+
+  function takeCursor() {
+    if (!hasCursor()) moveCursorToNativeSelection();
+  }
+
+  function handleSelectionChange({ nativeEvent: { selection } }) {
+    if (clock.now() < echoDeadlineRef.current) return;
+    nativeSelectionRef.current = selection;
+    if (!hasCursor()) return;
+    const { start, end } = editor.getState().cursor.selection;
+    if (selection.start !== start || selection.end !== end) moveCursorToNativeSelection();
+  }
+
+  function handleChangeText(nextText) {
+    echoDeadlineRef.current = 0;
+    takeCursor();
+    editor.apply(typeText, nextText);
+  }
+
+  function handleSubmit() {
+    takeCursor();
+    editor.apply(pressKey, ENTER_KEY);
+  }
+
+  return {
+    ref: inputRef,
+    value: text,
+    // A new input may not be attached to the window yet when focus() reaches it.
+    autoFocus: focusRequest !== null,
+    onFocus: takeCursor,
+    onSelectionChange: handleSelectionChange,
+    onChangeText: handleChangeText,
+    onSubmitEditing: handleSubmit,
+  };
+}

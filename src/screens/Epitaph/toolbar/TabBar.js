@@ -1,0 +1,86 @@
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../../components/AppText.js';
+import { IconButton } from '../../../components/IconButton.js';
+import { Touchable } from '../../../components/Touchable.js';
+import { spacing } from '../../../theme/tokens.js';
+import { createStylesHook } from '../../../theme/useTheme.js';
+import { KEY_TEXT_PROPS } from './KeyButton.js';
+
+export const LETTERS_TAB = 'Letters';
+export const SNIPPETS_TAB = 'Abbreviations';
+
+const BAR_HEIGHT = 44;
+// Below this width, five tabs do not fit with their full titles.
+const FULL_TITLES_MIN_WIDTH = 390;
+
+export function TabBar({ tabs, selectedTab, onSelect, onShowKeypad, onHide }) {
+  const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < FULL_TITLES_MIN_WIDTH;
+  return (
+    <View style={styles.bar}>
+      <ScrollView
+        role="tablist"
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.tabs}
+      >
+        {tabs.map((tab) => (
+          <Touchable
+            key={tab}
+            role="tab"
+            label={tab}
+            aria-selected={tab === selectedTab}
+            onPress={() => onSelect(tab)}
+            style={styles.tab}
+          >
+            <AppText
+              variant="label"
+              color={tab === selectedTab ? 'accent' : 'textMuted'}
+              style={[styles.title, tab === selectedTab && styles.selectedTitle]}
+              {...KEY_TEXT_PROPS}
+            >
+              {isNarrow && tab === SNIPPETS_TAB ? 'Abbr.' : tab}
+            </AppText>
+          </Touchable>
+        ))}
+      </ScrollView>
+      {onShowKeypad && (
+        <IconButton
+          icon="abjad-hebrew"
+          label="Use Hebrew keypad"
+          color="accent"
+          onPress={onShowKeypad}
+          style={styles.button}
+        />
+      )}
+      <IconButton
+        icon="chevron-down"
+        label="Hide keys"
+        color="textMuted"
+        onPress={onHide}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  bar: { flexDirection: 'row', height: BAR_HEIGHT },
+  tabs: { flexGrow: 1 },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    maxWidth: 140,
+    paddingHorizontal: spacing.xs,
+  },
+  title: {
+    paddingVertical: 2,
+    borderBottomWidth: 2,
+    borderBottomColor: colors.surfaceMuted,
+    fontSize: 13,
+  },
+  selectedTitle: { borderBottomColor: colors.accent },
+  button: { minWidth: BAR_HEIGHT, minHeight: BAR_HEIGHT },
+}));
