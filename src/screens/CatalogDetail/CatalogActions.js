@@ -4,12 +4,16 @@ import { Button } from '../../components/Button.js';
 import { ErrorBanner } from '../../components/ErrorBanner.js';
 import { BottomBar } from '../../components/Screen.js';
 import { useAddMonument } from '../../hooks/useAddMonument.js';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible.js';
 import { ROUTES } from '../../navigation/routes.js';
 import { spacing } from '../../theme/tokens.js';
 
 export function CatalogActions({ catalogId }) {
   const navigation = useNavigation();
   const addMonument = useAddMonument();
+  // Above the keyboard, the search results need this room.
+  if (useIsKeyboardVisible()) return null;
+
   return (
     <BottomBar>
       <ErrorBanner

@@ -1,49 +1,77 @@
-import { FlashList } from '@shopify/flash-list';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { Screen } from '../../components/Screen.js';
-import { EmptyState, QueryContent } from '../../components/StateViews.js';
-import { getCatalog } from '../../database/catalogRepository.js';
-import { listMonumentRows } from '../../database/monumentQueries.js';
-import { useDatabaseQuery } from '../../hooks/useDatabaseQuery.js';
+import { EmptyState, ErrorState, LoadingState } from '../../components/StateViews.js';
 import { useWarmLocation } from '../../hooks/useWarmLocation.js';
 import { ROUTES } from '../../navigation/routes.js';
+import { EMPTY_FILTER, isFilterActive } from '../../search/monumentFilter.js';
 import { CatalogActions } from './CatalogActions.js';
 import { CatalogHeader } from './CatalogHeader.js';
-import { MonumentRow } from './MonumentRow.js';
+import { CatalogToolbar } from './CatalogToolbar.js';
+import { ListView } from './list/ListView.js';
+import { PlanView } from './plan/PlanView.js';
+import { SummaryView } from './summary/SummaryView.js';
+import { useCatalogOverview } from './useCatalogOverview.js';
+
+const EMPTY_MESSAGES = {
+  list: 'Stand at a stone and add it. Its location is recorded for you.',
+  plan: 'The plan draws each monument where it stands.',
+  summary: 'The summary shows what is recorded and what is left to do.',
+};
 
 export function CatalogDetailScreen({ navigation, route }) {
   const { catalogId } = route.params;
+  const [view, setView] = useState('list');
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const overviewQuery = useCatalogOverview(catalogId, filter);
+  const { catalog, totalCounts, filterCounts } = overviewQuery.data ?? {};
+  const isEmpty = totalCounts?.all === 0;
   useWarmLocation();
-  const catalogQuery = useDatabaseQuery(
-    useCallback((connection) => getCatalog(connection, catalogId), [catalogId]),
+
+  const openMonument = useCallback(
+    (monumentId) =>
+      navigation.navigate(ROUTES.monument, {
+        monumentId,
+        filter: isFilterActive(filter) ? filter : undefined,
+      }),
+    [navigation, filter],
   );
-  const rowsQuery = useDatabaseQuery(
-    useCallback(
-      (connection) => listMonumentRows(connection, { catalogId, limit: -1 }),
-      [catalogId],
-    ),
-  );
-  const openMonument = (monumentId) => navigation.navigate(ROUTES.monument, { monumentId });
+
+  function showList(nextFilter) {
+    setFilter(nextFilter);
+    setView('list');
+  }
+
+  function renderView() {
+    const { error, retry } = overviewQuery;
+    if (error) {
+      return <ErrorState title="The catalog could not be read" error={error} onRetry={retry} />;
+    }
+    if (isEmpty)
+      return <EmptyState title="No monuments — tap Add" message={EMPTY_MESSAGES[view]} />;
+
+    const props = { catalogId, filter, onChangeFilter: setFilter, onOpenMonument: openMonument };
+    if (view === 'list') return <ListView {...props} counts={filterCounts} />;
+    if (view === 'plan') return <PlanView {...props} onShowList={showList} />;
+    if (!catalog) return <LoadingState />;
+    return <SummaryView catalog={catalog} counts={totalCounts} onShowList={showList} />;
+  }
+
   return (
     <Screen footer={<CatalogActions catalogId={catalogId} />}>
       <CatalogHeader
         catalogId={catalogId}
-        name={catalogQuery.data?.name ?? ''}
-        monumentCount={rowsQuery.data?.length}
+        name={catalog?.name ?? ''}
+        monumentCount={totalCounts?.all}
       />
-      <QueryContent query={rowsQuery} errorTitle="The monuments could not be read">
-        {(rows) =>
-          rows.length === 0 ? (
-            <EmptyState title="No monuments — tap Add" />
-          ) : (
-            <FlashList
-              data={rows}
-              keyExtractor={(row) => row.id}
-              renderItem={({ item }) => <MonumentRow monument={item} onPress={openMonument} />}
-            />
-          )
-        }
-      </QueryContent>
+      <CatalogToolbar
+        view={view}
+        filter={filter}
+        counts={filterCounts}
+        hasFilters={view !== 'summary' && !isEmpty}
+        onChangeView={setView}
+        onChangeFilter={setFilter}
+      />
+      {renderView()}
     </Screen>
   );
 }

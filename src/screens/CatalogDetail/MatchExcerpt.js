@@ -1,0 +1,42 @@
+import { useMemo } from 'react';
+import { Text, View } from 'react-native';
+import { AppText } from '../../components/AppText.js';
+import { addDirectionMark, getLineDirection } from '../../epitaph/direction.js';
+import { describeMatch } from '../../search/describeMatch.js';
+import { spacing } from '../../theme/tokens.js';
+import { createStylesHook } from '../../theme/useTheme.js';
+
+/** Returns the `describeMatch` result for a list row, or null without a search `query`. */
+export function useMatchExcerpt(monument, query) {
+  return useMemo(
+    () => query && describeMatch({ ...monument, ...JSON.parse(monument.searchedText) }, query),
+    [monument, query],
+  );
+}
+
+export function MatchExcerpt({ excerpt: { source, before, match, after } }) {
+  const styles = useStyles();
+  const direction = getLineDirection(match, 'latin');
+  return (
+    <View style={styles.excerpt}>
+      <AppText variant="helper" color="textMuted" style={styles.source}>
+        {source}
+      </AppText>
+      <Text numberOfLines={2} style={[styles.line, styles[direction]]}>
+        {addDirectionMark(before, direction)}
+        <Text style={styles.match}>{match}</Text>
+        {after}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  excerpt: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
+  source: { maxWidth: '40%' },
+  // The system font, as for every transcription.
+  line: { flex: 1, fontSize: 16, lineHeight: 26, color: colors.text, direction: 'ltr' },
+  ltr: { textAlign: 'left', writingDirection: 'ltr' },
+  rtl: { textAlign: 'right', writingDirection: 'rtl' },
+  match: { fontWeight: '700', color: colors.accent, backgroundColor: colors.selection },
+}));

@@ -1,0 +1,77 @@
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef } from 'react';
+import { View } from 'react-native';
+import { useIsTablet } from '../../../hooks/useIsTablet.js';
+import { parseSearchQuery } from '../../../search/parseSearchQuery.js';
+import { radii, spacing } from '../../../theme/tokens.js';
+import { createStylesHook } from '../../../theme/useTheme.js';
+import { MonumentRow } from '../MonumentRow.js';
+
+// Anchoring to the first visible row would hide a monument that is added above it.
+const CONTENT_POSITION = { disabled: true };
+const END_REACHED_SCREEN_COUNT = 1.5;
+
+const getRowKey = (row) => row.id;
+
+/** `page` is the data of `useMonumentRows`. */
+export function MonumentList({ page, header, onEndReached, onOpenMonument }) {
+  const styles = useStyles();
+  const isTablet = useIsTablet();
+  const listRef = useRef(null);
+  const { rows, filter, isDescending } = page;
+  const query = useMemo(() => parseSearchQuery(filter.searchText), [filter.searchText]);
+  const digitCount = String(Math.max(10, rows[0].number, rows.at(-1).number)).length;
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter, isDescending]);
+
+  // On a phone the rows join into one card, and on a tablet each is a card in two columns.
+  function renderRow({ item, index }) {
+    const frameStyle = isTablet
+      ? styles.card
+      : [index === 0 && styles.first, index === rows.length - 1 && styles.last];
+    return (
+      <View style={[styles.frame, frameStyle]}>
+        <MonumentRow
+          monument={item}
+          query={query}
+          digitCount={digitCount}
+          onPress={onOpenMonument}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="monument-list"
+      data={rows}
+      numColumns={isTablet ? 2 : 1}
+      keyExtractor={getRowKey}
+      renderItem={renderRow}
+      ListHeaderComponent={header}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={END_REACHED_SCREEN_COUNT}
+      maintainVisibleContentPosition={CONTENT_POSITION}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={isTablet ? styles.tabletContent : styles.content}
+    />
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  tabletContent: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  frame: {
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  card: { flexGrow: 1, margin: spacing.xs, borderTopWidth: 1, borderRadius: radii.card },
+}));

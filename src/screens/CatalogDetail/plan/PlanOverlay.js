@@ -1,0 +1,84 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText.js';
+import { Icon } from '../../../components/Icon.js';
+import { formatScaleLength } from '../../../plan/describePlan.js';
+import { getScaleBar, isInView, toScreenPoint } from '../../../plan/viewport.js';
+import { radii, spacing } from '../../../theme/tokens.js';
+import { createStylesHook } from '../../../theme/useTheme.js';
+
+const SELECTION_RADIUS = 12;
+const USER_RADIUS = 9;
+const MAX_FONT_SCALE = 1.3;
+
+function Dot({ center, radius, style, ...props }) {
+  const frame = {
+    left: center.x - radius,
+    top: center.y - radius,
+    width: 2 * radius,
+    height: 2 * radius,
+  };
+  return <View style={[useStyles().dot, frame, style]} {...props} />;
+}
+
+function UserPosition({ point, viewport, size }) {
+  const styles = useStyles();
+  const center = toScreenPoint(point, viewport, size);
+  if (!isInView(center, size, USER_RADIUS)) return null;
+  // A larger circle would cover the view all the same.
+  const maxRadius = Math.hypot(size.width, size.height);
+  const accuracyRadius = Math.min(maxRadius, (point.accuracyM ?? 0) * viewport.scale);
+  return (
+    <>
+      <Dot center={center} radius={accuracyRadius} style={styles.accuracy} />
+      <Dot testID="user-position" center={center} radius={USER_RADIUS} style={styles.user} />
+    </>
+  );
+}
+
+/** What follows a gesture at once: the user, the selection, the scale bar and the north arrow. */
+export function PlanOverlay({ viewport, size, selectedPoint, userPoint }) {
+  const styles = useStyles();
+  const scaleBar = getScaleBar(viewport.scale);
+  const selectionCenter = selectedPoint && toScreenPoint(selectedPoint, viewport, size);
+  const textProps = { variant: 'caption', maxFontSizeMultiplier: MAX_FONT_SCALE };
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+      {userPoint && <UserPosition point={userPoint} viewport={viewport} size={size} />}
+      {selectionCenter && isInView(selectionCenter, size, SELECTION_RADIUS) && (
+        <Dot center={selectionCenter} radius={SELECTION_RADIUS} style={styles.selection} />
+      )}
+      <View style={[styles.plate, styles.scale]}>
+        <View style={[styles.scaleBar, { width: scaleBar.width }]} />
+        <AppText {...textProps}>{formatScaleLength(scaleBar.lengthM)}</AppText>
+      </View>
+      <View style={[styles.plate, styles.north]}>
+        <Icon name="navigation" size={20} />
+        <AppText {...textProps}>N</AppText>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  overlay: { pointerEvents: 'none' },
+  dot: { position: 'absolute', borderRadius: '50%' },
+  accuracy: { opacity: 0.16, backgroundColor: colors.info },
+  user: {
+    borderWidth: 3,
+    borderColor: colors.surface,
+    backgroundColor: colors.info,
+    boxShadow: `0 0 0 2px ${colors.info}`,
+  },
+  selection: { borderWidth: 3, borderColor: colors.text, backgroundColor: colors.primary },
+  plate: {
+    position: 'absolute',
+    top: spacing.sm,
+    alignItems: 'center',
+    padding: spacing.xs,
+    borderRadius: radii.badge,
+    backgroundColor: colors.surface,
+  },
+  scale: { left: spacing.sm, flexDirection: 'row', gap: spacing.sm },
+  scaleBar: { height: 7, borderWidth: 2, borderTopWidth: 0, borderColor: colors.text },
+  north: { right: spacing.sm },
+}));
