@@ -2,8 +2,15 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { ConfirmSheet } from './ConfirmSheet.js';
 
-/** While `isActive`, asks before the screen closes with input that is not saved. */
-export function DiscardGuard({ isActive, message = 'What you typed here has not been saved.' }) {
+/**
+ * While `isActive`, asks before the screen closes with input that is not saved. `wording` replaces
+ * the sheet's `title`, `confirmTitle` and `cancelTitle`.
+ */
+export function DiscardGuard({
+  isActive,
+  message = 'What you typed here has not been saved.',
+  ...wording
+}) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
   const confirmedActionRef = useRef(null);
@@ -23,6 +30,7 @@ export function DiscardGuard({ isActive, message = 'What you typed here has not 
       message={message}
       confirmTitle="Discard"
       cancelTitle="Keep editing"
+      {...wording}
       onConfirm={() => {
         confirmedActionRef.current = blockedAction;
       }}

@@ -13,6 +13,6 @@ export const ROUTES = {
   settings: 'Settings',
   snippets: 'Snippets', // { script? }
   snippetForm: 'SnippetForm', // { snippet }, without an id for a new one
-  restore: 'Restore',
+  restore: 'Restore', // { file? }
   about: 'About',
 };
