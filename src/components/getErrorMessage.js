@@ -4,6 +4,7 @@ import { MAX_MONUMENTS_PER_CATALOG, MAX_MONUMENTS_PER_DEVICE } from '../models/l
 const COMMON_MESSAGES = {
   STORAGE_FULL: 'Not enough space on this device. Free some space and try again.',
   WRITE_FAILED: 'This device could not save the data. Try again.',
+  CATALOG_NOT_FOUND: 'This catalog has been deleted.',
   MONUMENT_NOT_FOUND: 'This monument has been deleted.',
   CATALOG_LIMIT: `A catalog holds up to ${formatInteger(MAX_MONUMENTS_PER_CATALOG)} monuments. Start another catalog for the next section.`,
   DEVICE_LIMIT: `This device holds up to ${formatInteger(MAX_MONUMENTS_PER_DEVICE)} monuments. Back up and delete a finished catalog to make room.`,

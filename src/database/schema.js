@@ -1,11 +1,11 @@
+import { SIGNATURE_COLUMNS } from './createMonumentSummary.js';
+
 const createVersionTrigger = (event, row) => `
 CREATE TRIGGER versionMonumentOn${event} AFTER ${event} ON monuments BEGIN
   INSERT INTO monumentVersions
     VALUES (${row}.id, coalesce((SELECT value FROM settings WHERE key = 'dataVersion'), 0))
     ON CONFLICT (id) DO UPDATE SET dataVersion = excluded.dataVersion;
 END;`;
-
-import { SIGNATURE_COLUMNS } from './createMonumentSummary.js';
 
 export const SCHEMA_V1 = `
 CREATE TABLE catalogs (
