@@ -1,0 +1,43 @@
+async function openExport({ page, dev }, size, overrides = {}) {
+  await dev.loadSampleCatalog(size, overrides);
+  await page.getByRole('button', { name: /monuments?, / }).click();
+  await page.getByRole('button', { name: 'Export to Excel' }).click();
+  await page.getByRole('button', { name: 'Create file' }).waitFor();
+}
+
+async function createFile(page, formatName) {
+  await page.getByRole('radio', { name: formatName }).click();
+  await page.getByRole('button', { name: 'Create file' }).click();
+}
+
+const waitForFile = (page) => page.getByRole('button', { name: 'Save to folder' }).waitFor();
+
+export const scenarios = {
+  async excel({ page, dev, capture }) {
+    await openExport({ page, dev }, 'medium');
+    await capture('choices');
+    await createFile(page, /^Excel spreadsheet/);
+    await waitForFile(page);
+    await capture('finished');
+    await dev.fillDisk();
+    await createFile(page, /^Excel with photos/);
+    await page.getByText(/^Not enough space/).waitFor();
+    await capture('full-disk');
+  },
+
+  async omissions({ page, dev, capture }) {
+    await openExport({ page, dev }, 'large', { monumentCount: 120 });
+    await createFile(page, /^Map points/);
+    await waitForFile(page);
+    await page.getByRole('button', { name: 'Save to folder' }).click();
+    await page.getByText(/^Saved to/).waitFor();
+    await capture('map-points');
+  },
+
+  async empty({ page, dev, capture }) {
+    await openExport({ page, dev }, 'small', { monumentCount: 0, name: 'בית העלמין הישן' });
+    await capture('spreadsheet');
+    await page.getByRole('radio', { name: /^EpiDoc/ }).click();
+    await capture('epidoc');
+  },
+};
