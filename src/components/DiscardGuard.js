@@ -16,6 +16,8 @@ export function DiscardGuard({
   const confirmedActionRef = useRef(null);
 
   usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
+  // A task can finish while the question shows, which leaves nothing to ask.
+  if (!isActive && blockedAction !== null) setBlockedAction(null);
 
   function leaveIfConfirmed() {
     const action = confirmedActionRef.current;
