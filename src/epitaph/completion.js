@@ -11,6 +11,7 @@ const CONTEXT_WORD_COUNT = 3;
 const RANK_OFFSET = 10;
 const EXPECTED_CATEGORY_FACTOR = 5;
 const USER_SNIPPET_FACTOR = 100;
+const STARTED_PHRASE_FACTOR = 50;
 const REPEAT_FACTOR = 0.3;
 
 // A word starts after white space, and after the brackets that open there.
@@ -107,6 +108,7 @@ export function findCompletions(buffer, index) {
         weight *
         Math.sqrt(Math.max(savedTapCount, 0.1)) *
         (isExpected ? EXPECTED_CATEGORY_FACTOR : 1) *
+        (prefix.includes(' ') ? STARTED_PHRASE_FACTOR : 1) *
         (context.includes(`${snippet.text} `) ? REPEAT_FACTOR : 1);
       candidates.set(key.text, { key, score });
     }
