@@ -1,3 +1,4 @@
+import { ZIP_MIME_TYPE } from '../archive/createZipWriter.js';
 import { prepareBackupArchive, writeBackupArchive } from '../backup/writeBackupArchive.js';
 import { createExportFile, formatDatedName } from '../storage/exportFiles.js';
 
@@ -18,5 +19,5 @@ export async function createCatalogFile(services, { catalogId, includesPhotos },
     },
     (path) => writeBackupArchive(services, path, content, taskOptions),
   );
-  return { ...file, mimeType: 'application/zip', monumentCount: content.counts.monumentCount };
+  return { ...file, mimeType: ZIP_MIME_TYPE, monumentCount: content.counts.monumentCount };
 }

@@ -1,5 +1,4 @@
-import { listCatalogs, listCatalogSummaries } from '../database/catalogRepository.js';
-import { listColumns } from '../database/importRepository.js';
+import { listCatalogs } from '../database/catalogRepository.js';
 import { assertMonumentCapacity } from '../database/monumentRepository.js';
 import { readDataset } from '../database/readDataset.js';
 import { getDataVersion } from '../database/settingsRepository.js';
@@ -8,23 +7,9 @@ import { createYielder } from '../storage/createYielder.js';
 import { PHOTO_DIRECTORY } from '../storage/paths.js';
 import { scaleProgress } from '../storage/scaleProgress.js';
 import { claimId } from './copyIds.js';
-import { findRelatedCatalogs } from './findRelatedCatalogs.js';
 import { planMerge } from './planMerge.js';
 
 const READING_SHARE = 0.7;
-
-/** Returns the device's catalog summaries as `targets`, and the `relatedPairs` of `source`. */
-export async function listImportTargets({ database }, { dataset }, { signal } = {}) {
-  const yieldIfDue = createYielder(signal);
-  const targets = await database.read(listCatalogSummaries);
-  const monuments = await listColumns(database, 'monuments', 'id, catalogId', yieldIfDue);
-  const relatedPairs = await findRelatedCatalogs(
-    { catalogs: targets, monuments },
-    { catalogs: dataset.catalogs, monuments: dataset.records.map((record) => record.monument) },
-    yieldIfDue,
-  );
-  return { targets, relatedPairs };
-}
 
 function findUnusedName(name, catalogs) {
   const isUsed = (candidate) =>

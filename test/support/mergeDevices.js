@@ -1,8 +1,7 @@
 // Sends and imports catalogs between fake devices through the app's thunks, without its screens.
-import { openBackupFile } from '../../src/backup/openBackupFile.js';
 import { readDataset } from '../../src/database/readDataset.js';
 import { completeSelection } from '../../src/merge/findRelatedCatalogs.js';
-import { listImportTargets } from '../../src/merge/previewImport.js';
+import { openImportFile } from '../../src/merge/openImportFile.js';
 import { importCatalog, planImport, sendCatalog } from '../../src/store/mergeThunks.js';
 import { createJpegBytes } from '../fakes/imageBytes.js';
 import { buildCatalog, buildRecord } from './builders.js';
@@ -45,9 +44,8 @@ export async function createSentFile(dataset, options) {
 
 /** Plans the import of `bytes`. What `selection` leaves undefined is chosen as the screen does. */
 export async function planFile({ store, services }, bytes, selection = {}) {
-  const uri = services.files.addFile('content://downloads/catalog.zip', bytes);
-  const source = await openBackupFile(services, uri);
-  const { relatedPairs } = await listImportTargets(services, source);
+  services.documentPicker.setNextFile({ bytes });
+  const { source, relatedPairs } = await openImportFile(services, {});
   const fullSelection = completeSelection(selection, source.dataset.catalogs, relatedPairs);
   return store.dispatch(planImport(source, fullSelection));
 }

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { listBackups } from '../../backup/backupFiles.js';
+import { formatFileDetails, formatFileName } from '../../backup/describeBackups.js';
+import { AppText } from '../../components/AppText.js';
+import { Button } from '../../components/Button.js';
+import { ErrorBanner } from '../../components/ErrorBanner.js';
+import { FormScrollView } from '../../components/FormScrollView.js';
+import { ListCard, ListRow } from '../../components/ListRow.js';
+import { BottomBar, Screen } from '../../components/Screen.js';
+import { ScreenHeader } from '../../components/ScreenHeader.js';
+import { StatusHeading } from '../../components/StatusHeading.js';
+import { TaskProgress } from '../../components/TaskProgress.js';
+import { useServices } from '../../hooks/useServices.js';
+import { IMPORT_MESSAGES } from './importMessages.js';
+
+// The system's file picker cannot see the backups inside the app.
+function StoredBackups({ task }) {
+  const { files, clock } = useServices();
+  const [backups] = useState(() => listBackups(files));
+  if (backups.length === 0) return null;
+  return (
+    <>
+      <AppText role="heading" variant="bodyStrong">
+        Or take one catalog from a backup
+      </AppText>
+      <ListCard>
+        {backups.map((backup) => {
+          const name = formatFileName(backup, clock.now());
+          return (
+            <ListRow
+              key={backup.path}
+              icon="archive-outline"
+              title={name}
+              subtitle={formatFileDetails(backup)}
+              isDisabled={task.isRunning}
+              onPress={() => task.run({ storedFile: { path: backup.path, name } })}
+            />
+          );
+        })}
+      </ListCard>
+    </>
+  );
+}
+
+/** `task` opens the `storedFile` that it is given, or else a picked file. */
+export function FileStep({ task }) {
+  const copyToCache = task.error?.code === 'NEEDS_COPY';
+  const pickTitle = copyToCache ? 'Choose the file again' : 'Choose a file';
+  const footer = (
+    <BottomBar>
+      <ErrorBanner error={task.error} title="Nothing was imported" messages={IMPORT_MESSAGES} />
+      {task.isRunning ? (
+        <TaskProgress title="Checking the file…" task={task} />
+      ) : (
+        <Button
+          title={pickTitle}
+          icon="folder-open-outline"
+          variant="primary"
+          onPress={() => task.run({ copyToCache })}
+        />
+      )}
+    </BottomBar>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <ScreenHeader title="Import catalog" />
+      <FormScrollView>
+        <StatusHeading
+          icon="call-merge"
+          tone="accent"
+          title="Combine your team’s work"
+          message="Choose a file made with “Send catalog”, or a full backup. You will see what it adds before anything changes."
+        />
+        <StoredBackups task={task} />
+      </FormScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { AppText } from '../../components/AppText.js';
+import { Banner } from '../../components/Banner.js';
+import { CountRows } from './CountRows.js';
+import { describeRenumberings } from './describeRenumberings.js';
+
+function listRows({ counts, renumberings }) {
+  const clashText =
+    counts.clashing === 0
+      ? 'They would get the next free numbers'
+      : `${describeRenumberings(renumberings)}. The remarks keep the old number.`;
+  return [
+    { icon: 'plus-circle-outline', title: 'New', subtitle: 'Will be added', count: counts.new },
+    {
+      icon: 'equal',
+      title: 'Identical',
+      subtitle: 'Already here, nothing to add',
+      count: counts.identical,
+    },
+    {
+      icon: 'playlist-plus',
+      title: 'With more details',
+      subtitle: 'Empty fields are filled, the rest is added',
+      count: counts.extended,
+    },
+    {
+      icon: 'not-equal-variant',
+      title: 'Differing',
+      subtitle: 'You choose which value to keep',
+      count: counts.differing,
+    },
+    { icon: 'pound', title: 'Numbers that clash', subtitle: clashText, count: counts.clashing },
+  ];
+}
+
+export function PlanSummary({ plan }) {
+  return (
+    <>
+      {!plan.hasChanges && (
+        <Banner
+          tone="success"
+          title="Nothing to import"
+          message={`“${plan.localCatalog.name}” already has everything in this file.`}
+        />
+      )}
+      <CountRows rows={listRows(plan)} />
+      {plan.hasChanges && !plan.isNewCatalog && (
+        <AppText variant="helper" color="textMuted">
+          Nothing of yours is deleted. Your main photos and your order of photos, persons and text
+          blocks stay. You can undo the import.
+        </AppText>
+      )}
+    </>
+  );
+}
