@@ -25,6 +25,8 @@ export function FormScrollView({ isWide = false, contentStyle, children, ...scro
   const scrollToFocusedView = useCallback(() => {
     focusedViewRef.current?.current?.measureLayout(contentRef.current, (x, y, width, height) => {
       const viewport = viewportRef.current;
+      // An input with autoFocus is measured before the first layout, which calls this again.
+      if (viewport.height === 0) return;
       const margin = Math.max(0, Math.min(REVEAL_MARGIN, (viewport.height - height) / 2));
       const minOffset = y + height + margin - viewport.height;
       const offset = Math.max(minOffset, Math.min(viewport.offset, y - margin), 0);
