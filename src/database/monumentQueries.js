@@ -10,20 +10,24 @@ const SUMMARIES = 'monumentSummaries AS summary INDEXED BY summariesByNumber';
 const ROW_COLUMNS =
   'id, number, plotRef, condition, personName, deathDate, personCount, mainPhotoFileName';
 
-const SEARCHED_TEXT_COLUMN = `json_object(
-  'persons', (
-    SELECT json_group_array(json_object(
-      'givenName', givenName, 'surname', surname, 'fatherName', fatherName, 'hebrewName', hebrewName
-    ) ORDER BY "order") FROM persons WHERE monumentId = summary.id),
-  'epitaphBlocks', (
-    SELECT json_group_array(json_object(
-      'placement', placement, 'lines', json(lines), 'translation', translation
-    ) ORDER BY "order") FROM epitaphBlocks WHERE monumentId = summary.id)
-) AS searchedText`;
+// JSON columns cost less than two more queries, and only the rows on screen are parsed.
+const SEARCHED_TEXT_COLUMNS = `
+  (SELECT json_group_array(json_object('order', "order", 'givenName', givenName,
+    'surname', surname, 'fatherName', fatherName, 'hebrewName', hebrewName))
+   FROM persons WHERE monumentId = summary.id) AS personsJson,
+  (SELECT json_group_array(json_object('order', "order", 'placement', placement,
+    'lines', json(lines), 'translation', translation))
+   FROM epitaphBlocks WHERE monumentId = summary.id) AS epitaphBlocksJson`;
+
+/** Returns the `{ persons, epitaphBlocks }` of a row that a search returned. */
+export function parseSearchedText({ personsJson, epitaphBlocksJson }) {
+  const parseList = (json) => JSON.parse(json).sort((first, second) => first.order - second.order);
+  return { persons: parseList(personsJson), epitaphBlocks: parseList(epitaphBlocksJson) };
+}
 
 /**
  * Returns the first `limit` list rows by number. A search for a number puts that monument first.
- * The rows of a search also have `searchedText`, the JSON of `{ persons, epitaphBlocks }`.
+ * The rows of a search can be passed to `parseSearchedText`.
  */
 export function listMonumentRows(
   connection,
@@ -31,7 +35,7 @@ export function listMonumentRows(
 ) {
   const where = createFilterClause(catalogId, filter);
   const query = parseSearchQuery(filter.searchText);
-  const columns = query ? `${ROW_COLUMNS}, ${SEARCHED_TEXT_COLUMN}` : ROW_COLUMNS;
+  const columns = query ? `${ROW_COLUMNS}, ${SEARCHED_TEXT_COLUMNS}` : ROW_COLUMNS;
   const numberOrder = isDescending ? 'number DESC' : 'number';
   const order = query?.number
     ? { sql: `number = ? DESC, ${numberOrder}`, params: [query.number] }

@@ -1,16 +1,18 @@
 import { getScaleBar, isInView, toGroundPoint, toScreenPoint } from './viewport.js';
 
-export const MAX_MARKER_COUNT = 1500;
-export const MAX_LABEL_COUNT = 120;
+const MAX_MARKER_COUNT = 1500;
+const MAX_LABEL_COUNT = 120;
 
 const MIN_CELL_SIZE = 4;
-const MIN_MARKER_RADIUS = 3.5;
+const MIN_MARKER_RADIUS = 3;
 const MAX_MARKER_RADIUS = 7;
-const RADIUS_PER_SPACING = 0.22;
+// A few markers in one row have room beside the row.
+const MIN_EXTENT = 120;
+const RADIUS_PER_SPACING = 0.3;
 
 export const LABEL_FONT_SIZE = 12;
 const LABEL_CHARACTER_WIDTH = 7.5;
-const MIN_AREA_PER_LABEL = 2000;
+const MIN_LABELED_SPACING = 36;
 
 const TAP_RADIUS = 24;
 // Less than this behind the nearest, a monument was as likely the target of a tap.
@@ -36,9 +38,7 @@ function getBoundingCellSize({ width, height }) {
 }
 
 /** Draws the first point of each grid cell. The grid is fixed to the ground, so panning keeps it. */
-function createMarkers(visiblePoints, viewport, size) {
-  const isCrowded = visiblePoints.length > MAX_MARKER_COUNT;
-  const cellSize = isCrowded ? getBoundingCellSize(size) : MIN_CELL_SIZE;
+function createMarkers(visiblePoints, cellSize, viewport, size) {
   const cellsPerMeter = viewport.scale / cellSize;
   const columnCount = Math.ceil(size.width / cellSize) + 2;
   const markersByCell = new Map();
@@ -54,6 +54,13 @@ function createMarkers(visiblePoints, viewport, size) {
     }
   }
   return [...markersByCell.values()];
+}
+
+/** Returns the usual distance between neighbours, were the markers spread over their extent. */
+function estimateSpacing(markers) {
+  const getExtent = (values) => Math.max(MIN_EXTENT, Math.max(...values) - Math.min(...values));
+  const area = getExtent(markers.map(({ x }) => x)) * getExtent(markers.map(({ y }) => y));
+  return Math.sqrt(area / markers.length);
 }
 
 function overlapsLabel(first, second) {
@@ -95,16 +102,20 @@ function createGrid(viewport, size) {
 
 /** Returns what to draw, in pixels. Its size is bounded whatever the number of `points`. */
 export function layoutPlan(points, viewport, size) {
-  const markers = createMarkers(listVisiblePoints(points, viewport, size), viewport, size);
-  const areaPerMarker = (size.width * size.height) / markers.length;
+  const visiblePoints = listVisiblePoints(points, viewport, size);
+  const isThinned = visiblePoints.length > MAX_MARKER_COUNT;
+  const cellSize = isThinned ? getBoundingCellSize(size) : MIN_CELL_SIZE;
+  const markers = createMarkers(visiblePoints, cellSize, viewport, size);
+  const spacing = estimateSpacing(markers);
   const markerRadius = Math.min(
     MAX_MARKER_RADIUS,
-    Math.max(MIN_MARKER_RADIUS, RADIUS_PER_SPACING * Math.sqrt(areaPerMarker)),
+    Math.max(MIN_MARKER_RADIUS, RADIUS_PER_SPACING * spacing),
   );
-  const hasLabels = markers.length <= MAX_LABEL_COUNT && areaPerMarker >= MIN_AREA_PER_LABEL;
+  const hasLabels = markers.length <= MAX_LABEL_COUNT && spacing >= MIN_LABELED_SPACING;
   return {
     markers,
     markerRadius,
+    isThinned,
     labels: hasLabels ? createLabels(markers, markerRadius, size) : [],
     grid: createGrid(viewport, size),
   };

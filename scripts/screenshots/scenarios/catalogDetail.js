@@ -11,6 +11,7 @@ async function openCatalog(page) {
 async function captureViews({ page, dev, capture }, size) {
   await dev.loadSampleCatalog(size);
   await openCatalog(page);
+  await page.getByRole('button', { name: /^No photo, / }).waitFor();
   await capture('list');
   await showView(page, 'Plan');
   await getPlan(page).waitFor();
@@ -59,6 +60,7 @@ export const scenarios = {
     await dev.loadSampleCatalog('medium');
     await openCatalog(page);
     await search(page, 'תנצבה');
+    await page.getByText(/ found$/).waitFor();
     await capture('hebrew');
     await search(page, 'ruht');
     await capture('latin');
@@ -81,6 +83,13 @@ export const scenarios = {
     await press(page, /^No location, /);
     await showView(page, 'Plan');
     await capture('unlocated');
+  },
+
+  async error({ page, dev }) {
+    await dev.loadSampleCatalog('small');
+    await dev.executeSql('ALTER TABLE monumentSummaries RENAME COLUMN personName TO missing');
+    await press(page, / monuments, /);
+    await page.getByText('The monuments could not be read').waitFor();
   },
 
   async outlier({ page, dev, capture }) {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { ErrorBanner } from '../../components/ErrorBanner.js';
 import { BottomBar } from '../../components/Screen.js';
@@ -8,9 +8,14 @@ import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible.js';
 import { ROUTES } from '../../navigation/routes.js';
 import { spacing } from '../../theme/tokens.js';
 
+// In a narrower window the two titles fit side by side only without their icons.
+const MIN_ICON_WIDTH = 380;
+
 export function CatalogActions({ catalogId }) {
   const navigation = useNavigation();
   const addMonument = useAddMonument();
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width / fontScale >= MIN_ICON_WIDTH;
   // Above the keyboard, the search results need this room.
   if (useIsKeyboardVisible()) return null;
 
@@ -23,15 +28,14 @@ export function CatalogActions({ catalogId }) {
       <View style={styles.buttons}>
         <Button
           title="Export to Excel"
-          icon="tray-arrow-up"
+          icon={hasIcons ? 'tray-arrow-up' : undefined}
           onPress={() => navigation.navigate(ROUTES.export, { catalogId })}
           style={styles.button}
         />
         <Button
           title="Add monument"
-          icon="plus"
+          icon={hasIcons ? 'plus' : undefined}
           variant="primary"
-          isBusy={addMonument.isRunning}
           onPress={() => addMonument.run(catalogId)}
           style={styles.button}
         />
@@ -41,6 +45,6 @@ export function CatalogActions({ catalogId }) {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
 });

@@ -22,9 +22,10 @@ export function CatalogDetailScreen({ navigation, route }) {
   const { catalogId } = route.params;
   const [view, setView] = useState('list');
   const [filter, setFilter] = useState(EMPTY_FILTER);
-  const overviewQuery = useCatalogOverview(catalogId, filter);
-  const { catalog, totalCounts, filterCounts } = overviewQuery.data ?? {};
+  const { catalog, totalCounts, filterCounts, failedQuery } = useCatalogOverview(catalogId, filter);
   const isEmpty = totalCounts?.all === 0;
+  // A filter that outlived the last monument would hide the next one.
+  if (isEmpty && filter !== EMPTY_FILTER) setFilter(EMPTY_FILTER);
   useWarmLocation();
 
   const openMonument = useCallback(
@@ -42,8 +43,8 @@ export function CatalogDetailScreen({ navigation, route }) {
   }
 
   function renderView() {
-    const { error, retry } = overviewQuery;
-    if (error) {
+    if (failedQuery) {
+      const { error, retry } = failedQuery;
       return <ErrorState title="The catalog could not be read" error={error} onRetry={retry} />;
     }
     if (isEmpty)
@@ -52,7 +53,7 @@ export function CatalogDetailScreen({ navigation, route }) {
     const props = { catalogId, filter, onChangeFilter: setFilter, onOpenMonument: openMonument };
     if (view === 'list') return <ListView {...props} counts={filterCounts} />;
     if (view === 'plan') return <PlanView {...props} onShowList={showList} />;
-    if (!catalog) return <LoadingState />;
+    if (!catalog || !totalCounts) return <LoadingState />;
     return <SummaryView catalog={catalog} counts={totalCounts} onShowList={showList} />;
   }
 

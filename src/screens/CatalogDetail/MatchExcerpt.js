@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { Text, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
+import { parseSearchedText } from '../../database/monumentQueries.js';
 import { addDirectionMark, getLineDirection } from '../../epitaph/direction.js';
 import { describeMatch } from '../../search/describeMatch.js';
 import { spacing } from '../../theme/tokens.js';
@@ -9,7 +10,7 @@ import { createStylesHook } from '../../theme/useTheme.js';
 /** Returns the `describeMatch` result for a list row, or null without a search `query`. */
 export function useMatchExcerpt(monument, query) {
   return useMemo(
-    () => query && describeMatch({ ...monument, ...JSON.parse(monument.searchedText) }, query),
+    () => query && describeMatch({ ...monument, ...parseSearchedText(monument) }, query),
     [monument, query],
   );
 }

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useIsTablet } from '../../../hooks/useIsTablet.js';
 import { parseSearchQuery } from '../../../search/parseSearchQuery.js';
@@ -17,14 +17,13 @@ const getRowKey = (row) => row.id;
 export function MonumentList({ page, header, onEndReached, onOpenMonument }) {
   const styles = useStyles();
   const isTablet = useIsTablet();
-  const listRef = useRef(null);
   const { rows, filter, isDescending } = page;
   const query = useMemo(() => parseSearchQuery(filter.searchText), [filter.searchText]);
   const digitCount = String(Math.max(10, rows[0].number, rows.at(-1).number)).length;
 
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filter, isDescending]);
+  // Other rows start from the top. A reused FlashList would also keep the row heights of the other
+  // column count, and throw on a late layout event for a row that it no longer has.
+  const listKey = JSON.stringify([filter, isDescending, isTablet]);
 
   // On a phone the rows join into one card, and on a tablet each is a card in two columns.
   function renderRow({ item, index }) {
@@ -45,7 +44,7 @@ export function MonumentList({ page, header, onEndReached, onOpenMonument }) {
 
   return (
     <FlashList
-      ref={listRef}
+      key={listKey}
       testID="monument-list"
       data={rows}
       numColumns={isTablet ? 2 : 1}

@@ -1,8 +1,8 @@
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { describePlan } from '../../../plan/describePlan.js';
-import { findTappedPoints } from '../../../plan/layoutPlan.js';
+import { findTappedPoints, layoutPlan } from '../../../plan/layoutPlan.js';
 import { panViewport, toGroundPoint, toScreenPoint, zoomViewport } from '../../../plan/viewport.js';
 import { PlanDrawing } from './PlanDrawing.js';
 import { PlanOverlay } from './PlanOverlay.js';
@@ -35,8 +35,12 @@ function createGesture({ size, updateViewport }, onTap) {
 }
 
 /** While a gesture outruns the layout, the last drawing is moved and scaled to follow it. */
-function DeferredDrawing({ points, viewport, size }) {
+function PlanLayers({ points, viewport, size, ...overlayProps }) {
   const drawnViewport = useDeferredValue(viewport);
+  const layout = useMemo(
+    () => layoutPlan(points, drawnViewport, size),
+    [points, drawnViewport, size],
+  );
   const { x, y } = toScreenPoint(drawnViewport, viewport, size);
   const transform = [
     { translateX: x - size.width / 2 },
@@ -44,15 +48,18 @@ function DeferredDrawing({ points, viewport, size }) {
     { scale: viewport.scale / drawnViewport.scale },
   ];
   return (
-    <View style={[StyleSheet.absoluteFill, styles.drawing, { transform }]}>
-      <PlanDrawing points={points} viewport={drawnViewport} size={size} />
-    </View>
+    <>
+      <View style={[styles.drawing, size, { transform }]}>
+        <PlanDrawing layout={layout} size={size} />
+      </View>
+      <PlanOverlay viewport={viewport} size={size} isThinned={layout.isThinned} {...overlayProps} />
+    </>
   );
 }
 
 /** Fills its parent. `camera` is the result of `usePlanViewport`. */
 export function PlanCanvas({ plan, camera, selectedPoint, userPoint, onSelectPoints }) {
-  const { viewport, size, setSize } = camera;
+  const { viewport, size, resizeView } = camera;
   const gesture = createGesture(camera, (screenPoint) =>
     onSelectPoints(findTappedPoints(plan.points, screenPoint, viewport, size)),
   );
@@ -60,7 +67,7 @@ export function PlanCanvas({ plan, camera, selectedPoint, userPoint, onSelectPoi
   // A screen that another one covers can be laid out at zero size.
   function handleLayout({ nativeEvent: { layout } }) {
     const { width, height } = layout;
-    if (width > 0 && height > 0) setSize({ width, height });
+    if (width > 0 && height > 0) resizeView({ width, height });
   }
 
   return (
@@ -74,19 +81,17 @@ export function PlanCanvas({ plan, camera, selectedPoint, userPoint, onSelectPoi
         style={StyleSheet.absoluteFill}
       >
         {viewport && (
-          <>
-            <DeferredDrawing points={plan.points} viewport={viewport} size={size} />
-            <PlanOverlay
-              viewport={viewport}
-              size={size}
-              selectedPoint={selectedPoint}
-              userPoint={userPoint}
-            />
-          </>
+          <PlanLayers
+            points={plan.points}
+            viewport={viewport}
+            size={size}
+            selectedPoint={selectedPoint}
+            userPoint={userPoint}
+          />
         )}
       </View>
     </GestureDetector>
   );
 }
 
-const styles = StyleSheet.create({ drawing: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({ drawing: { position: 'absolute', pointerEvents: 'none' } });

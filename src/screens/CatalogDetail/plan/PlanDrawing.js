@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { Path, Svg, Text } from 'react-native-svg';
-import { LABEL_FONT_SIZE, layoutPlan } from '../../../plan/layoutPlan.js';
+import { LABEL_FONT_SIZE } from '../../../plan/layoutPlan.js';
 import { CONDITION_VALUES } from '../../../search/monumentFilter.js';
 import { getFontStyle } from '../../../theme/fonts.js';
 import { useTheme } from '../../../theme/useTheme.js';
@@ -12,10 +12,10 @@ function createGridPathData({ xOffsets, yOffsets }, { width, height }) {
   return [...verticalLines, ...horizontalLines].join('');
 }
 
-/** The grid, one path for each condition, and the numbers. */
-export const PlanDrawing = memo(function PlanDrawing({ points, viewport, size }) {
+/** Draws a `layoutPlan` result: the grid, one path for each condition, and the numbers. */
+export const PlanDrawing = memo(function PlanDrawing({ layout, size }) {
   const { colors } = useTheme();
-  const { markers, markerRadius, labels, grid } = layoutPlan(points, viewport, size);
+  const { markers, markerRadius, labels, grid } = layout;
   return (
     <Svg testID="plan-drawing" width={size.width} height={size.height}>
       <Path d={createGridPathData(grid, size)} stroke={colors.surfaceMuted} strokeWidth={1} />

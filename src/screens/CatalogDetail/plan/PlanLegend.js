@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
+import { Card } from '../../../components/Card.js';
 import { Icon } from '../../../components/Icon.js';
 import { Touchable } from '../../../components/Touchable.js';
 import { getConditionLabel } from '../../../models/enums.js';
@@ -23,14 +24,20 @@ function PlanNote({ icon, text, onPress }) {
 }
 
 /** The markers' meanings, and the monuments that the fitted plan leaves out. */
-export function PlanLegend({ unlocatedCount, outlierCount, onShowUnlocated, onShowOutliers }) {
-  return (
+export function PlanLegend({
+  isCard,
+  unlocatedCount,
+  outlierCount,
+  onShowUnlocated,
+  onShowOutliers,
+}) {
+  const content = (
     <View>
-      <View style={styles.legend}>
+      <View style={[styles.legend, isCard && styles.cardLegend]}>
         {CONDITION_VALUES.map((condition) => (
-          <View key={String(condition)} style={styles.entry}>
+          <View key={String(condition)} style={[styles.entry, isCard && styles.cardEntry]}>
             <ConditionMarker condition={condition} />
-            <AppText variant="caption" weight="medium" color="textMuted">
+            <AppText variant={isCard ? 'label' : 'caption'} weight="medium" color="textMuted">
               {getConditionLabel(condition)}
             </AppText>
           </View>
@@ -52,6 +59,15 @@ export function PlanLegend({ unlocatedCount, outlierCount, onShowUnlocated, onSh
       )}
     </View>
   );
+  if (!isCard) return content;
+  return (
+    <Card title="Legend" icon="map-legend">
+      <AppText variant="helper" color="textMuted">
+        Tap a marker to see its monument. Zoom in to see the numbers.
+      </AppText>
+      {content}
+    </Card>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -63,6 +79,8 @@ const styles = StyleSheet.create({
     padding: spacing.xs,
   },
   entry: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  cardLegend: { rowGap: spacing.md, columnGap: 0, paddingBottom: spacing.md },
+  cardEntry: { minWidth: '50%', gap: spacing.sm },
   note: {
     flexDirection: 'row',
     alignItems: 'center',

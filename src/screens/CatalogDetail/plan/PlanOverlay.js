@@ -36,7 +36,7 @@ function UserPosition({ point, viewport, size }) {
 }
 
 /** What follows a gesture at once: the user, the selection, the scale bar and the north arrow. */
-export function PlanOverlay({ viewport, size, selectedPoint, userPoint }) {
+export function PlanOverlay({ viewport, size, isThinned, selectedPoint, userPoint }) {
   const styles = useStyles();
   const scaleBar = getScaleBar(viewport.scale);
   const selectionCenter = selectedPoint && toScreenPoint(selectedPoint, viewport, size);
@@ -48,8 +48,15 @@ export function PlanOverlay({ viewport, size, selectedPoint, userPoint }) {
         <Dot center={selectionCenter} radius={SELECTION_RADIUS} style={styles.selection} />
       )}
       <View style={[styles.plate, styles.scale]}>
-        <View style={[styles.scaleBar, { width: scaleBar.width }]} />
-        <AppText {...textProps}>{formatScaleLength(scaleBar.lengthM)}</AppText>
+        <View style={styles.scaleRow}>
+          <View style={[styles.scaleBar, { width: scaleBar.width }]} />
+          <AppText {...textProps}>{formatScaleLength(scaleBar.lengthM)}</AppText>
+        </View>
+        {isThinned && (
+          <AppText {...textProps} weight="regular" color="textMuted">
+            Zoom in to see every monument
+          </AppText>
+        )}
       </View>
       <View style={[styles.plate, styles.north]}>
         <Icon name="navigation" size={20} />
@@ -73,12 +80,12 @@ const useStyles = createStylesHook((colors) => ({
   plate: {
     position: 'absolute',
     top: spacing.sm,
-    alignItems: 'center',
     padding: spacing.xs,
     borderRadius: radii.badge,
     backgroundColor: colors.surface,
   },
-  scale: { left: spacing.sm, flexDirection: 'row', gap: spacing.sm },
+  scale: { left: spacing.sm },
+  scaleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   scaleBar: { height: 7, borderWidth: 2, borderTopWidth: 0, borderColor: colors.text },
-  north: { right: spacing.sm },
+  north: { right: spacing.sm, alignItems: 'center' },
 }));

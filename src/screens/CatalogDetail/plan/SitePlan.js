@@ -1,10 +1,9 @@
 import { useMemo, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Banner } from '../../../components/Banner.js';
 import { ErrorBanner } from '../../../components/ErrorBanner.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useCurrentPosition } from '../../../hooks/useCurrentPosition.js';
-import { useIsTablet } from '../../../hooks/useIsTablet.js';
 import { createPlan, findOrigin } from '../../../plan/createPlan.js';
 import { isInView, toScreenPoint, zoomViewport } from '../../../plan/viewport.js';
 import { radii, spacing } from '../../../theme/tokens.js';
@@ -28,7 +27,8 @@ export function SitePlan({
   onOpenMonument,
 }) {
   const styles = useStyles();
-  const isTablet = useIsTablet();
+  const { width, height } = useWindowDimensions();
+  const hasSidePanel = width > height;
   // A fixed origin keeps the viewport in place when an edit reloads the monuments.
   const [origin] = useState(() => findOrigin(monuments));
   const plan = useMemo(() => createPlan(monuments, origin), [monuments, origin]);
@@ -70,7 +70,7 @@ export function SitePlan({
   });
 
   return (
-    <View style={[styles.container, isTablet && styles.tabletContainer]}>
+    <View style={[styles.container, hasSidePanel && styles.wideContainer]}>
       <View style={styles.canvas}>
         <PlanCanvas
           plan={plan}
@@ -91,7 +91,7 @@ export function SitePlan({
         )}
       </View>
       <ScrollView
-        style={isTablet ? styles.sidePanel : styles.bottomPanel}
+        style={hasSidePanel ? styles.sidePanel : styles.bottomPanel}
         contentContainerStyle={styles.panelContent}
       >
         <ErrorBanner error={locateUser.error} />
@@ -110,8 +110,9 @@ export function SitePlan({
             onOpenMonument={onOpenMonument}
           />
         )}
-        {(isTablet || !selection.point) && (
+        {(hasSidePanel || !selection.point) && (
           <PlanLegend
+            isCard={hasSidePanel}
             unlocatedCount={unlocatedCount}
             outlierCount={plan.outliers.length}
             onShowUnlocated={onShowUnlocated}
@@ -125,7 +126,7 @@ export function SitePlan({
 
 const useStyles = createStylesHook((colors) => ({
   container: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  tabletContainer: { flexDirection: 'row', gap: spacing.md, paddingBottom: spacing.lg },
+  wideContainer: { flexDirection: 'row', gap: spacing.md, paddingBottom: spacing.lg },
   canvas: {
     flex: 1,
     overflow: 'hidden',
@@ -135,6 +136,6 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surface,
   },
   bottomPanel: { flexGrow: 0, maxHeight: '45%' },
-  sidePanel: { flexGrow: 0, width: 320 },
+  sidePanel: { flexGrow: 0, width: 360 },
   panelContent: { gap: spacing.sm },
 }));
