@@ -1,4 +1,4 @@
-import { getScaleBar, isInView, toGroundPoint, toScreenPoint } from './viewport.js';
+import { getScaleBar, toGroundPoint, toScreenPoint } from './viewport.js';
 
 const MAX_MARKER_COUNT = 1500;
 const MAX_LABEL_COUNT = 120;
@@ -77,8 +77,9 @@ function createLabels(markers, markerRadius, size) {
     const text = hiddenCount > 0 ? `${monument.number} +${hiddenCount}` : String(monument.number);
     const width = text.length * LABEL_CHARACTER_WIDTH;
     const label = { x, y: y + markerRadius + LABEL_FONT_SIZE + 1, text, width };
-    const isClear = !labels.some((other) => overlapsLabel(label, other));
-    if (isClear && isInView(label, size, 0)) labels.push(label);
+    // A clipped number would read as another number.
+    const isWhole = x >= width / 2 && x <= size.width - width / 2 && label.y <= size.height;
+    if (isWhole && !labels.some((other) => overlapsLabel(label, other))) labels.push(label);
   }
   return labels;
 }

@@ -15,6 +15,7 @@ export function getConditionColorName(condition) {
 /** One SVG path with the marker of `condition` at each of `centers`. */
 export function MarkerPath({ condition, centers, radius }) {
   const { colors } = useTheme();
+  if (centers.length === 0) return null;
   const color = colors[getConditionColorName(condition)];
   const { pathData, isHollow } = createMarkerPath(condition, centers, radius);
   if (!isHollow) return <Path d={pathData} fill={color} />;

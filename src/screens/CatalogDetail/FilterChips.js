@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../components/Chip.js';
 import { formatInteger } from '../../models/formatQuantities.js';
@@ -26,21 +26,29 @@ function listCategories(selectedCategory, counts) {
 /** `counts` is undefined while it loads. `showsSearch` stands in for a hidden search field. */
 export function FilterChips({ filter, counts, showsSearch, onChange }) {
   const scrollRef = useRef(null);
+  const [chipOffsets, setChipOffsets] = useState({});
+  const selectedOffset = filter.category === 'all' ? 0 : (chipOffsets[filter.category] ?? 0);
+
+  // A filter chosen in the summary or on the plan can be beyond the edge of the screen.
+  useEffect(() => {
+    scrollRef.current.scrollTo({ x: Math.max(0, selectedOffset - SCROLL_MARGIN) });
+  }, [selectedOffset]);
+
+  function handleChipLayout(category, offset) {
+    setChipOffsets((current) => ({ ...current, [category]: offset }));
+  }
 
   function renderChip(category) {
     const isSelected = category === filter.category;
     const count = category === 'all' ? undefined : counts?.[category];
     const texts = [getCategoryLabel(category), ...(count >= 0 ? [formatInteger(count)] : [])];
-    // A filter chosen in the summary can be beyond the edge of the screen.
-    const revealChip = ({ nativeEvent: { layout } }) =>
-      scrollRef.current?.scrollTo({ x: Math.max(0, layout.x - SCROLL_MARGIN), animated: false });
     return (
       <Chip
         key={category}
         title={texts.join(' · ')}
         label={texts.join(', ')}
         isSelected={isSelected}
-        onLayout={(event) => isSelected && revealChip(event)}
+        onLayout={(event) => handleChipLayout(category, event.nativeEvent.layout.x)}
         onPress={() => onChange({ ...filter, category: isSelected ? 'all' : category })}
       />
     );

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { CONDITION_VALUES } from '../../../src/search/monumentFilter.js';
 import { advanceTime, getInput, press, setText } from '../../support/appDriver.js';
 import { getRowNumbers, openCatalog, search, TABLET_WINDOW } from './catalogDriver.js';
 
@@ -158,6 +159,7 @@ test('5,000 monuments are drawn with seven SVG paths', async () => {
     Array.from({ length: 5000 }, (_, index) => ({
       lat: 50 + Math.floor(index / 70) * 0.00002,
       lon: 25 + (index % 70) * 0.00002,
+      condition: CONDITION_VALUES[index % 6],
     })),
   );
   const shapes = screen

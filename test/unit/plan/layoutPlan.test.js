@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createPlan, findOrigin } from '../../../src/plan/createPlan.js';
 import { findTappedPoints, layoutPlan } from '../../../src/plan/layoutPlan.js';
 import { createMarkerPath } from '../../../src/plan/markerShapes.js';
@@ -90,6 +90,12 @@ test('numbers appear when a crowded plan is zoomed in', () => {
   const { points, viewport, labels } = fitPlan(createRows(20));
   expect(labels).toEqual([]);
   expect(layoutPlan(points, zoomViewport(viewport, 8), SIZE).labels).not.toEqual([]);
+});
+
+test('a number that the edge would clip is left out', () => {
+  const points = [{ eastM: -178, northM: 0, monument: { number: 2560 } }];
+  const layout = layoutPlan(points, { eastM: 0, northM: 0, scale: 1 }, SIZE);
+  expect(layout).toMatchObject({ markers: [{ x: 2 }], labels: [] });
 });
 
 describe('with 10,000 monuments', () => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { foldSearchText, foldSearchWords } from '../../../src/search/foldSearchText.js';
 
 const PROPERTY_OPTIONS = { seed: 6, numRuns: 300 };

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { listMonumentRows } from '../../../src/database/monumentQueries.js';
 import { openSeededDatabase } from '../../support/openSeededDatabase.js';
 

@@ -10,12 +10,18 @@ import { spacing } from '../../../theme/tokens.js';
 import { ConditionMarker } from '../ConditionMarker.js';
 
 function PlanNote({ icon, text, onPress }) {
-  return (
-    <Touchable label={`${text}, show`} hitSlop={spacing.xs} onPress={onPress} style={styles.note}>
+  const content = (
+    <>
       <Icon name={icon} size={18} color="textMuted" />
       <AppText variant="helper" style={styles.noteText}>
         {text}
       </AppText>
+    </>
+  );
+  if (!onPress) return <View style={styles.note}>{content}</View>;
+  return (
+    <Touchable label={`${text}, show`} hitSlop={spacing.xs} onPress={onPress} style={styles.note}>
+      {content}
       <AppText variant="label" weight="bold" color="accent">
         Show
       </AppText>

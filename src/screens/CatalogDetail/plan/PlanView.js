@@ -16,7 +16,9 @@ export function PlanView({ catalogId, filter, onChangeFilter, onShowList, onOpen
   const planQuery = useDatabaseQuery(
     useCallback((connection) => readPlanData(connection, catalogId, filter), [catalogId, filter]),
   );
-  const showUnlocated = () => onShowList({ ...filter, category: 'noLocation' });
+  // "No location" would replace another category and list more monuments than were counted.
+  const showUnlocated =
+    filter.category === 'all' ? () => onShowList({ ...filter, category: 'noLocation' }) : null;
 
   function renderPlan({ monuments, unlocatedCount, filter: loadedFilter }) {
     if (monuments.length > 0) {

@@ -15,6 +15,9 @@ import { SelectionCard } from './SelectionCard.js';
 import { usePlanSelection } from './usePlanSelection.js';
 import { usePlanViewport } from './usePlanViewport.js';
 
+// Nearer to the edge, a point can be behind the buttons.
+const REVEAL_INSET = 56;
+
 const WAITING_MESSAGE = 'Waiting for your position. Check that location is switched on.';
 const DENIED_MESSAGE = 'Allow location to see where you stand.';
 
@@ -44,7 +47,7 @@ export function SitePlan({
 
   function revealPoint(point) {
     const { viewport, size } = camera;
-    if (!isInView(toScreenPoint(point, viewport, size), size, 0)) centerOnPoint(point);
+    if (!isInView(toScreenPoint(point, viewport, size), size, -REVEAL_INSET)) centerOnPoint(point);
   }
 
   function selectTappedPoints(points) {
