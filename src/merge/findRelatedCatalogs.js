@@ -1,12 +1,8 @@
+import { matchesCatalogName } from '../models/catalogName.js';
 import { getOriginKey } from './copyIds.js';
 
-/**
- * Compares every catalog of the file with every catalog of the device. Each side is `{ catalogs,
- * monuments }`, where a monument needs only `id` and `catalogId`. Returns the related pairs as
- * `{ sourceId, targetId, sharedCount }`, the closest first: by the number of monuments that they
- * share, then by having the same origin, then in the order of `local.catalogs`.
- */
-export async function findRelatedCatalogs(local, incoming, yieldIfDue) {
+/** Maps each local catalog id to a map from an incoming catalog id to their shared monuments. */
+async function countSharedMonuments(local, incoming, yieldIfDue) {
   const sourceIdsByOrigin = new Map();
   for (const { id, catalogId } of incoming.monuments) {
     const originKey = getOriginKey(id);
@@ -23,22 +19,36 @@ export async function findRelatedCatalogs(local, incoming, yieldIfDue) {
     }
     await yieldIfDue();
   }
+  return sharedCountsByTarget;
+}
 
+// Two recorders who each created the catalog have only its name in common.
+function getSimilarity(source, target, sharedCount) {
+  if (sharedCount > 0) return 2 + sharedCount;
+  if (getOriginKey(source.id) === getOriginKey(target.id)) return 2;
+  return matchesCatalogName(source.name, target.name) ? 1 : 0;
+}
+
+/**
+ * Compares every catalog of the file with every catalog of the device. Each side is `{ catalogs,
+ * monuments }`, where a monument needs only `id` and `catalogId`. Returns the related pairs as
+ * `{ sourceId, targetId, sharedCount }`, the closest first, and ties in the order of
+ * `local.catalogs`.
+ */
+export async function findRelatedCatalogs(local, incoming, yieldIfDue) {
+  const sharedCountsByTarget = await countSharedMonuments(local, incoming, yieldIfDue);
   const pairs = [];
-  for (const [targetId, sharedCounts] of sharedCountsByTarget) {
-    for (const { id: sourceId } of incoming.catalogs) {
-      const sharedCount = sharedCounts.get(sourceId) ?? 0;
-      const hasSameOrigin = getOriginKey(sourceId) === getOriginKey(targetId);
-      if (sharedCount > 0 || hasSameOrigin) {
-        pairs.push({ sourceId, targetId, sharedCount, hasSameOrigin });
+  for (const target of local.catalogs) {
+    for (const source of incoming.catalogs) {
+      const sharedCount = sharedCountsByTarget.get(target.id).get(source.id) ?? 0;
+      const similarity = getSimilarity(source, target, sharedCount);
+      if (similarity > 0) {
+        pairs.push({ sourceId: source.id, targetId: target.id, sharedCount, similarity });
       }
+      await yieldIfDue();
     }
-    await yieldIfDue();
   }
-  return pairs.sort(
-    (first, second) =>
-      second.sharedCount - first.sharedCount || second.hasSameOrigin - first.hasSameOrigin,
-  );
+  return pairs.sort((first, second) => second.similarity - first.similarity);
 }
 
 /**

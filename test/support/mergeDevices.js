@@ -4,10 +4,10 @@ import { completeSelection } from '../../src/merge/findRelatedCatalogs.js';
 import { openImportFile } from '../../src/merge/openImportFile.js';
 import { importCatalog, planImport, sendCatalog } from '../../src/store/mergeThunks.js';
 import { createJpegBytes } from '../fakes/imageBytes.js';
+import { startDevice } from './backupDriver.js';
 import { buildCatalog, buildRecord } from './builders.js';
 import { readDeviceState } from './deviceState.js';
-import { describeBytes, storeDataset } from './randomDataset.js';
-import { startSettledSession } from './sweepFaults.js';
+import { describeBytes } from './randomDataset.js';
 
 export const createPhotoBytes = (seed) => createJpegBytes({ seed, size: 200 });
 
@@ -21,10 +21,6 @@ export function buildDataset(recordFields, catalogs = [buildCatalog()]) {
     Object.assign(photo, describeBytes(bytes));
   }
   return { catalogs, records, snippets: [], photoBytes };
-}
-
-export async function startDevice(dataset) {
-  return startSettledSession(await storeDataset(dataset));
 }
 
 /** Returns the bytes of the file that "Send catalog" writes. */

@@ -58,6 +58,7 @@ export const scenarios = {
     await getButton(page, 'Share').waitFor();
     await capture('done');
     await dev.fillDisk();
+    await page.getByRole('switch').click();
     await getButton(page, 'Create file').click();
     await page.getByText('Not enough space').waitFor();
     await capture('full');

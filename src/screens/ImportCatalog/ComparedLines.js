@@ -17,7 +17,11 @@ function ComparedLine({ line, lineNumber, script }) {
         line.isDifferent && styles.differingLine,
       ]}
     >
-      <AppText variant="caption" color={line.isDifferent ? 'info' : 'textMuted'}>
+      <AppText
+        variant="caption"
+        color={line.isDifferent ? 'info' : 'textMuted'}
+        style={styles.number}
+      >
         {line.isDifferent ? `≠${lineNumber}` : lineNumber}
       </AppText>
       <AppText variant="transcription" style={[LINE_TEXT_STYLES[direction], styles.text]}>
@@ -50,11 +54,12 @@ export function ComparedLines({ lines, script }) {
 const useStyles = createStylesHook((colors) => ({
   line: {
     alignItems: 'baseline',
-    gap: spacing.xs + 2,
+    gap: spacing.xs,
     marginHorizontal: -spacing.xs,
     paddingHorizontal: spacing.xs,
     borderRadius: radii.badge,
   },
+  number: { minWidth: spacing.lg, textAlign: 'center' },
   differingLine: { backgroundColor: colors.infoSurface },
   // Smaller than in the editor, so that two readings fit side by side on a phone.
   text: { fontSize: 17, lineHeight: 28 },

@@ -8,11 +8,7 @@ export function CountRows({ rows }) {
   return (
     <ListCard>
       {rows.map(({ count, ...row }) => (
-        <View
-          key={row.title}
-          accessible
-          aria-label={`${row.title}: ${count}. ${row.subtitle ?? ''}`.trim()}
-        >
+        <View key={row.title} accessible aria-label={`${row.title}: ${count}. ${row.subtitle}`}>
           <ListRow
             {...row}
             iconColor={count === 0 ? 'textMuted' : 'accent'}

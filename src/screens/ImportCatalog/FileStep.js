@@ -13,6 +13,20 @@ import { TaskProgress } from '../../components/TaskProgress.js';
 import { useServices } from '../../hooks/useServices.js';
 import { IMPORT_MESSAGES } from './importMessages.js';
 
+const EXPLANATION_ROWS = [
+  {
+    icon: 'plus-circle-outline',
+    title: 'New work is added',
+    subtitle: 'Monuments, persons, text and photos',
+  },
+  {
+    icon: 'not-equal-variant',
+    title: 'You settle the differences',
+    subtitle: 'Both values are shown side by side',
+  },
+  { icon: 'undo-variant', title: 'You can undo it', subtitle: 'Your data from before is kept' },
+];
+
 // The system's file picker cannot see the backups inside the app.
 function StoredBackups({ task }) {
   const { files, clock } = useServices();
@@ -21,7 +35,7 @@ function StoredBackups({ task }) {
   return (
     <>
       <AppText role="heading" variant="bodyStrong">
-        Or take one catalog from a backup
+        Backups on this device
       </AppText>
       <ListCard>
         {backups.map((backup) => {
@@ -70,8 +84,13 @@ export function FileStep({ task }) {
           icon="call-merge"
           tone="accent"
           title="Combine your team’s work"
-          message="Choose a file made with “Send catalog”, or a full backup. You will see what it adds before anything changes."
+          message="Choose a file made with “Send catalog”, or a full backup. You get a preview first."
         />
+        <ListCard>
+          {EXPLANATION_ROWS.map((row) => (
+            <ListRow key={row.title} {...row} />
+          ))}
+        </ListCard>
         <StoredBackups task={task} />
       </FormScrollView>
     </Screen>

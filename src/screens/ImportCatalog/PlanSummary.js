@@ -6,7 +6,7 @@ import { describeRenumberings } from './describeRenumberings.js';
 function listRows({ counts, renumberings }) {
   const clashText =
     counts.clashing === 0
-      ? 'They would get the next free numbers'
+      ? 'No number is used twice'
       : `${describeRenumberings(renumberings)}. The remarks keep the old number.`;
   return [
     { icon: 'plus-circle-outline', title: 'New', subtitle: 'Will be added', count: counts.new },
@@ -19,7 +19,7 @@ function listRows({ counts, renumberings }) {
     {
       icon: 'playlist-plus',
       title: 'With more details',
-      subtitle: 'Empty fields are filled, the rest is added',
+      subtitle: 'Fills empty fields, adds persons, text and photos',
       count: counts.extended,
     },
     {

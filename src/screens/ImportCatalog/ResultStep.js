@@ -16,9 +16,24 @@ import { describeRenumberings } from './describeRenumberings.js';
 
 function listRows({ newCount, updatedCount, photoCount, renumberings }) {
   const rows = [
-    { icon: 'plus-circle-outline', title: 'Monuments added', count: newCount },
-    { icon: 'playlist-plus', title: 'Monuments updated', count: updatedCount },
-    { icon: 'image-outline', title: 'Photos added', count: photoCount },
+    {
+      icon: 'plus-circle-outline',
+      title: 'Monuments added',
+      subtitle: 'New in this catalog',
+      count: newCount,
+    },
+    {
+      icon: 'playlist-plus',
+      title: 'Monuments updated',
+      subtitle: 'Details added, or theirs taken',
+      count: updatedCount,
+    },
+    {
+      icon: 'image-outline',
+      title: 'Photos added',
+      subtitle: 'In their original quality',
+      count: photoCount,
+    },
   ];
   if (renumberings.size === 0) return rows;
   const subtitle = describeRenumberings(renumberings);

@@ -31,7 +31,7 @@ function describePhotos({ photoCount, photoBytes }, includesPhotos) {
   return [formatCount(photoCount, 'photo'), sizeText].filter(Boolean).join(' · ');
 }
 
-export function SendCatalogScreen({ route }) {
+export function SendCatalogScreen({ navigation, route }) {
   const { catalogId } = route.params;
   const dispatch = useDispatch();
   const [includesPhotos, setIncludesPhotos] = useState(true);
@@ -40,7 +40,6 @@ export function SendCatalogScreen({ route }) {
     useCallback((connection) => getCatalogSummary(connection, catalogId), [catalogId]),
   );
   const task = useLongTask(async (taskOptions) => {
-    setFile(null);
     setFile(await dispatch(sendCatalog({ catalogId, includesPhotos }, taskOptions)));
   });
 
@@ -55,7 +54,11 @@ export function SendCatalogScreen({ route }) {
       {task.isRunning ? (
         <TaskProgress title="Creating the file…" task={task} />
       ) : (
-        <Button title="Create file" variant="primary" onPress={task.run} />
+        <Button
+          title={file ? 'Done' : 'Create file'}
+          variant={file ? 'secondary' : 'primary'}
+          onPress={file ? navigation.goBack : task.run}
+        />
       )}
     </BottomBar>
   );
@@ -81,10 +84,11 @@ export function SendCatalogScreen({ route }) {
               />
             </ListCard>
             <SendOutcome file={file} error={task.error} />
-            <Card title="On the other device" icon="cellphone-arrow-down">
+            <Card title="On the other device" icon="tray-arrow-down">
               <AppText color="textMuted">
-                Open Lapidarium, tap “Import catalog” and choose this file. It is combined with the
-                work that is already there, and nothing is replaced without asking.
+                Tap the import arrow at the top of the catalogs list and choose this file. It is
+                combined with the work that is already there, and nothing is replaced without
+                asking.
               </AppText>
             </Card>
           </FormScrollView>

@@ -2,7 +2,9 @@ import { countMonumentsStoredAfter } from '../../../src/database/datasetReposito
 import { importCatalog } from '../../../src/store/mergeThunks.js';
 import { monumentChanged } from '../../../src/store/monumentsSlice.js';
 import { openMonument } from '../../../src/store/monumentThunks.js';
+import { undoRestore } from '../../support/backupDriver.js';
 import { buildCatalog } from '../../support/builders.js';
+import { readDeviceState } from '../../support/deviceState.js';
 import {
   buildDataset,
   createSentFile,
@@ -101,6 +103,45 @@ describe('a second copy on one device', () => {
   });
 });
 
+describe('the suggested target', () => {
+  const getTargetId = async (catalog) => {
+    const records = [{ id: 'unrelated', catalogId: catalog.id }];
+    const plan = await planFile(device, await createSentFile(buildDataset(records, [catalog])));
+    return plan.isNewCatalog ? null : plan.localCatalog.id;
+  };
+
+  test('is the same catalog after it was renamed', async () => {
+    expect(await getTargetId(buildCatalog({ name: 'Riverside' }))).toBe('catalog-1');
+  });
+
+  test('is the catalog of the same name when each recorder created one', async () => {
+    expect(await getTargetId(buildCatalog({ id: 'other', name: 'riverside' }))).toBe('catalog-2');
+  });
+
+  test('is a new catalog when the device has no related one', async () => {
+    expect(await getTargetId(buildCatalog({ id: 'other', name: 'Alsbach' }))).toBeNull();
+  });
+});
+
+describe('undo', () => {
+  test('brings back every row and photo', async () => {
+    const expectedState = readDeviceState(device.services);
+    await importFile(device, file, { choose: takeIncoming });
+    await undoRestore(device);
+    expect(readDeviceState(device.services)).toEqual(expectedState);
+  });
+
+  test('followed by the same import stores no photo twice', async () => {
+    await importFile(device, file, { choose: takeIncoming });
+    await undoRestore(device);
+    await importFile(device, file, { choose: takeIncoming });
+    expect(device.services.files.list('photos').sort()).toEqual([
+      'monument-1_1.jpg',
+      'theirs_1.jpg',
+    ]);
+  });
+});
+
 test('two monuments swap their numbers in one transaction', async () => {
   const swappedRecords = [
     { number: 2, id: 'monument-1' },
@@ -180,7 +221,9 @@ describe('limits', () => {
     const plan = await planFile(device, file, { targetId: null });
     const expectedState = readCompleteState(device.services);
     device.services.files.setAvailableSpace(100 * 1024 * 1024 + 300);
-    const error = await device.store.dispatch(importCatalog(plan, new Map())).catch((e) => e);
+    const error = await device.store
+      .dispatch(importCatalog(plan, new Map()))
+      .catch((cause) => cause);
     expect([error.code, readCompleteState(device.services)]).toEqual([
       'STORAGE_FULL',
       expectedState,

@@ -1,4 +1,4 @@
-import { startDevice } from '../../support/mergeDevices.js';
+import { startDevice } from '../../support/backupDriver.js';
 
 /** Returns a `startDevice` whose sessions stop after each test. */
 export function setUpDevices() {

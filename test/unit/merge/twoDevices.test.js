@@ -1,5 +1,6 @@
 import { getPhotoPath } from '../../../src/storage/paths.js';
 import { createSeededRandom } from '../../fakes/createSeededRandom.js';
+import { startDevice } from '../../support/backupDriver.js';
 import {
   createSentFile,
   importFile,
@@ -7,7 +8,6 @@ import {
   readCompleteState,
   readRecords,
   sendFile,
-  startDevice,
 } from '../../support/mergeDevices.js';
 import { createRandomDataset } from '../../support/randomDataset.js';
 import { editRandomly } from './editRandomly.js';
