@@ -45,8 +45,11 @@ export function replaceLine({ lines, selection: { lineIndex } }, before, after) 
 
 /** Applies `text`, the whole line as the native input reports it after a keystroke or a paste. */
 export function changeLineText(buffer, text) {
+  const { before, after } = splitAtSelection(buffer);
+  if (buffer.selection.isAfterAddedSpace && text.startsWith(before)) {
+    return insertText(buffer, text.slice(before.length));
+  }
   // The caret follows the changed range, which ends where the unchanged text after it begins.
-  const { after } = splitAtSelection(buffer);
   let suffixLength = 0;
   while (
     suffixLength < after.length &&

@@ -2,7 +2,7 @@
 // the user's words, and `glyph` is what the key shows.
 import { BRACKETS, DAMAGED_MARK, LIGATURE_TIE, SIGNS } from './sigla.js';
 
-const DOTTED_CIRCLE = '\u25CC';
+export const DOTTED_CIRCLE = '\u25CC';
 
 function createKey(text, name) {
   return /^\p{M}$/u.test(text)
@@ -79,7 +79,7 @@ const HEBREW_POINT_KEYS = createKeys({
   Holam: '\u05B9', Qubuts: '\u05BB', Sheva: '\u05B0', 'Shin dot': '\u05C1', 'Sin dot': '\u05C2',
   Rafe: '\u05BF', 'Hataf patah': '\u05B2', 'Hataf segol': '\u05B1', 'Hataf qamats': '\u05B3',
   'Qamats qatan': '\u05C7', 'Holam haser': '\u05BA',
-});
+}).map((key) => ({ ...key, glyph: DOTTED_CIRCLE + key.text }));
 
 // prettier-ignore
 const LATIN_ACCENT_KEYS = createKeys({

@@ -62,6 +62,7 @@ async function openMonument({ page, dev }, blocks, defaultScript = 'hebrew') {
 async function openEditor(context, blocks, defaultScript) {
   await openMonument(context, blocks, defaultScript);
   await press(context.page, blocks.length === 0 ? 'Transcribe epitaph' : 'Edit epitaph');
+  await getLine(context.page, 1).waitFor();
 }
 
 async function captureTabs({ page, capture }, tabs) {
@@ -139,6 +140,7 @@ export const scenarios = {
     await page.getByLabel('Text to insert').fill('מק״ק בראד');
     await page.getByLabel('Meaning').fill('from the community of Brody');
     await press(page, 'Save');
+    await page.getByText('My own').waitFor();
     await capture('list');
     await page.getByRole('button', { name: /^לפ״ק/ }).click();
     await capture('form');

@@ -101,6 +101,7 @@ export function SnippetFormScreen({ navigation, route }) {
           />
           <TextField
             label="Meaning"
+            multiline
             value={snippet.meaning}
             placeholder="Optional"
             onChangeText={createSetter('meaning')}

@@ -167,3 +167,11 @@ test('the help sheet explains the sigla', async () => {
     screen.getByText('The letters are gone, but you are sure what they were.'),
   ).toBeOnTheScreen();
 });
+
+test('hiding the keys blurs the line', async () => {
+  await launchInEditor();
+  TextInput.prototype.blur.mockClear();
+  await press('Hide keys');
+  expect(screen.queryByRole('button', { name: 'Alef' })).toBeNull();
+  expect(TextInput.prototype.blur).toHaveBeenCalledTimes(1);
+});

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { saveCatalog } from '../../../src/database/catalogRepository.js';
 import { getMonumentRecord, upsertRecords } from '../../../src/database/monumentRepository.js';
 import { openDatabase } from '../../../src/database/openDatabase.js';

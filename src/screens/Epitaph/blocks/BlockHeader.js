@@ -1,4 +1,4 @@
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
 import { Icon } from '../../../components/Icon.js';
 import { MenuButton } from '../../../components/MenuButton.js';
@@ -39,10 +39,7 @@ export function BlockHeader({ blockId, blockIndex, blockCount, script, labelSuff
       title: 'Delete block',
       icon: 'trash-can-outline',
       isDestructive: true,
-      onPress() {
-        Keyboard.dismiss();
-        editor.apply(deleteBlock, blockId, editor.createEmptyBlock());
-      },
+      onPress: () => editor.apply(deleteBlock, blockId, editor.createEmptyBlock()),
     },
   ];
 

@@ -29,17 +29,17 @@ export const LineMenu = memo(function LineMenu({ lineIndex }) {
   const actions = [
     {
       title: 'Insert line above',
-      icon: 'table-row-plus-before',
+      icon: 'arrow-expand-up',
       onPress: createHandler(insertLineAbove),
     },
     {
       title: 'Insert line below',
-      icon: 'table-row-plus-after',
+      icon: 'arrow-expand-down',
       onPress: createHandler(insertLineBelow),
     },
     {
       title: 'Join with line above',
-      icon: 'arrow-collapse-up',
+      icon: 'call-merge',
       isDisabled: lineIndex === 0,
       onPress: createHandler(joinWithPreviousLine),
     },

@@ -29,7 +29,7 @@ export const LineRow = memo(function LineRow({ blockId, lineIndex, script, label
   const dispatch = useDispatch();
   const text = useEditorSelector((state) => getBlock(state, blockId)?.lines[lineIndex] ?? '');
   const isActive = useEditorSelector((state) => isOnLine(state.cursor, blockId, lineIndex));
-  const inputProps = useLineInput({ blockId, lineIndex, text });
+  const inputProps = useLineInput({ blockId, lineIndex, text, isActive });
   const rowRef = useRef(null);
   const revealInput = useRevealInput();
 

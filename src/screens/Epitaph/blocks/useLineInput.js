@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef } from 'react';
+import { useEffect, useLayoutEffect, useRef } from 'react';
 import {
   getBlock,
   isOnLine,
@@ -18,7 +18,7 @@ const SELECTION_ECHO_TIMEOUT_MS = 150;
  * Connects the `TextInput` of one line to the editor's cursor, and returns its props. The
  * `selection` prop makes the native caret jump, so the selection is set once for each focus request.
  */
-export function useLineInput({ blockId, lineIndex, text }) {
+export function useLineInput({ blockId, lineIndex, text, isActive }) {
   const editor = useEditor();
   const { clock } = useServices();
   const inputRef = useRef(null);
@@ -37,6 +37,11 @@ export function useLineInput({ blockId, lineIndex, text }) {
     inputRef.current.focus();
     inputRef.current.setSelection(start, end);
   }, [clock, focusRequest]);
+
+  // Without a cursor the toolbar is hidden, and only a new focus brings it back.
+  useEffect(() => {
+    if (!isActive && editor.getState().cursor === null) inputRef.current.blur();
+  }, [editor, isActive]);
 
   const hasCursor = () => isOnLine(editor.getState().cursor, blockId, lineIndex);
 

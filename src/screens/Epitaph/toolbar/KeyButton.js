@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
 import { Icon } from '../../../components/Icon.js';
 import { Touchable } from '../../../components/Touchable.js';
+import { DOTTED_CIRCLE } from '../../../epitaph/toolbarKeys.js';
 import { radii } from '../../../theme/tokens.js';
 import { createStylesHook } from '../../../theme/useTheme.js';
 
@@ -30,7 +31,11 @@ export function KeyButton({
       <View style={[styles.face, styles[tone], faceStyle]}>
         {icon && <Icon name={icon} color={tone === 'primary' ? 'onPrimary' : 'text'} />}
         {Boolean(glyph) && (
-          <AppText variant="transcription" style={styles.glyph} {...KEY_TEXT_PROPS}>
+          <AppText
+            variant="transcription"
+            style={[styles.glyph, glyph.startsWith(DOTTED_CIRCLE) && styles.markGlyph]}
+            {...KEY_TEXT_PROPS}
+          >
             {glyph}
           </AppText>
         )}
@@ -63,6 +68,7 @@ const useStyles = createStylesHook((colors) => ({
   plain: { backgroundColor: colors.surfaceRaised },
   accent: { backgroundColor: colors.selection },
   primary: { backgroundColor: colors.primary },
-  glyph: { lineHeight: 30, textAlign: 'center' },
+  glyph: { alignSelf: 'stretch', lineHeight: 32, textAlign: 'center' },
+  markGlyph: { fontSize: 28, lineHeight: 36 },
   caption: { fontSize: 11, lineHeight: 15, textAlign: 'center' },
 }));

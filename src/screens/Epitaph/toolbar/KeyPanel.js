@@ -38,6 +38,6 @@ export function KeyPanel({ keys, isStrip, onKey, onOpenHelp }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   // The height leaves part of the next row showing, as a sign that the grid scrolls.
-  gridKey: { width: '25%', height: 57 },
+  gridKey: { width: '25%', height: 59 },
   stripFace: { minWidth: 56, paddingHorizontal: spacing.sm },
 });

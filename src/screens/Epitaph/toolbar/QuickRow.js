@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
 import { createCompletionIndex, findCompletions } from '../../../epitaph/completion.js';
 import { getBuffer } from '../../../epitaph/editorState.js';
@@ -39,14 +39,7 @@ export function QuickRow({ script, snippets, hasGereshKeys, height, onKey }) {
 
   return (
     <View style={[styles.row, { height }]}>
-      <ScrollView
-        // A new list starts at its best completion.
-        key={completions[0]?.text}
-        horizontal
-        keyboardShouldPersistTaps="always"
-        showsHorizontalScrollIndicator={false}
-        style={styles.completions}
-      >
+      <View style={styles.completions}>
         {completions.map((key) => (
           <KeyButton
             key={key.text}
@@ -54,14 +47,15 @@ export function QuickRow({ script, snippets, hasGereshKeys, height, onKey }) {
             accessibilityHint={key.name}
             tone="accent"
             onPress={() => onKey(key)}
-            faceStyle={styles.completion}
+            style={[styles.completion, { height }]}
+            faceStyle={styles.completionFace}
           >
             <AppText variant="transcription" style={styles.text} {...KEY_TEXT_PROPS}>
               {key.text}
             </AppText>
           </KeyButton>
         ))}
-      </ScrollView>
+      </View>
       {[...(hasGereshKeys ? GERESH_KEYS : []), ...QUICK_KEYS].map((key) => (
         <QuickKey key={key.name} definition={key} buffer={buffer} onKey={onKey} />
       ))}
@@ -71,8 +65,10 @@ export function QuickRow({ script, snippets, hasGereshKeys, height, onKey }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  completions: { flex: 1, marginRight: spacing.xs },
-  completion: { minWidth: 52, maxWidth: 220, paddingHorizontal: spacing.sm },
+  // A clipped word would read as another word, so completions that do not fit wrap out of sight.
+  completions: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', overflow: 'hidden' },
+  completion: { minWidth: 52, maxWidth: '100%' },
+  completionFace: { paddingHorizontal: spacing.xs + 2 },
   quickKey: { width: 44 },
   text: { fontSize: 18, lineHeight: 28 },
 });

@@ -6,11 +6,12 @@ import { Touchable } from '../../../components/Touchable.js';
 import { createSnippetKey } from '../../../epitaph/completion.js';
 import { groupSnippets } from '../../../epitaph/snippetLists.js';
 import { ROUTES } from '../../../navigation/routes.js';
-import { radii, spacing } from '../../../theme/tokens.js';
+import { spacing } from '../../../theme/tokens.js';
 import { createStylesHook } from '../../../theme/useTheme.js';
 import { KEY_MARGIN, KEY_TEXT_PROPS, KeyButton } from './KeyButton.js';
 
-const ROW_HEIGHT = 47;
+const GROUP_HEIGHT = 44;
+const ROW_HEIGHT = 55;
 
 const getLabel = (key) => [key.text, key.name].filter(Boolean).join(', ');
 
@@ -102,7 +103,7 @@ export function SnippetPanel({ script, snippets, onKey }) {
                 weight="regular"
                 color="textMuted"
                 {...KEY_TEXT_PROPS}
-                numberOfLines={2}
+                numberOfLines={3}
                 style={styles.meaning}
               >
                 {key.name}
@@ -120,17 +121,26 @@ export function SnippetPanel({ script, snippets, onKey }) {
 const useStyles = createStylesHook((colors) => ({
   stripFace: { minWidth: 64, maxWidth: 200, paddingHorizontal: spacing.sm },
   panel: { flex: 1, flexDirection: 'row', gap: KEY_MARGIN },
-  groups: { flexGrow: 0, flexShrink: 0, width: 88 },
+  groups: {
+    flexGrow: 0,
+    flexShrink: 0,
+    width: 92,
+    borderRightWidth: 1,
+    borderRightColor: colors.borderStrong,
+  },
   group: {
     justifyContent: 'center',
-    height: ROW_HEIGHT,
+    height: GROUP_HEIGHT,
     paddingHorizontal: spacing.sm,
-    borderRadius: radii.field,
   },
-  selectedGroup: { backgroundColor: colors.selection },
+  selectedGroup: {
+    borderRightWidth: 3,
+    borderRightColor: colors.accent,
+    backgroundColor: colors.selection,
+  },
   snippets: { flex: 1 },
   snippet: { height: ROW_HEIGHT },
   snippetFace: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.sm },
-  meaning: { flex: 1 },
+  meaning: { flex: 1, lineHeight: 15 },
   text: { maxWidth: '60%', fontSize: 20 },
 }));

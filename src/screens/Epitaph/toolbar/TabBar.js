@@ -72,7 +72,7 @@ const useStyles = createStylesHook((colors) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    maxWidth: 140,
+    maxWidth: 112,
     paddingHorizontal: spacing.xs,
   },
   title: {

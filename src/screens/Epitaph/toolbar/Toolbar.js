@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '../../../components/Screen.js';
 import { moveCursor, pressKey, requestFocus } from '../../../epitaph/editorState.js';
@@ -17,7 +17,7 @@ import { QuickRow } from './QuickRow.js';
 import { SnippetPanel, SnippetStrip } from './SnippetPanel.js';
 import { LETTERS_TAB, SNIPPETS_TAB, TabBar } from './TabBar.js';
 
-const STRIP_HEIGHT = 56;
+const STRIP_HEIGHT = 58;
 
 function getRowHeight(windowHeight) {
   if (windowHeight < 480) return 38;
@@ -36,7 +36,8 @@ export function Toolbar({ script, snippets, usesKeypad, onToggleKeypad, onOpenHe
   const isSplit = useIsTablet() && usesKeypad;
   const hasLettersTab = usesKeypad && !isSplit;
   // iOS reports an empty keyboard while the keypad shows, and that covers no bottom bar.
-  const [safeAreaInset, keyboardInset] = [useSafeAreaInsets().bottom, useBottomInset()];
+  const safeAreaInset = useSafeAreaInsets().bottom;
+  const keyboardInset = useBottomInset();
   const [chosenTab, setChosenTab] = useState(null);
   const openTab = chosenTab ?? (isSplit ? SNIPPETS_TAB : null);
   const keysByTab = getKeysByTab(script);
@@ -60,11 +61,6 @@ export function Toolbar({ script, snippets, usesKeypad, onToggleKeypad, onOpenHe
   function toggleKeypad() {
     setChosenTab(null);
     onToggleKeypad();
-  }
-
-  function hideToolbar() {
-    Keyboard.dismiss();
-    editor.apply(moveCursor, null);
   }
 
   const SnippetView = usesKeypad ? SnippetPanel : SnippetStrip;
@@ -103,7 +99,7 @@ export function Toolbar({ script, snippets, usesKeypad, onToggleKeypad, onOpenHe
           selectedTab={openTab ?? LETTERS_TAB}
           onSelect={selectTab}
           onShowKeypad={script === 'hebrew' && !usesKeypad ? toggleKeypad : undefined}
-          onHide={hideToolbar}
+          onHide={() => editor.apply(moveCursor, null)}
         />
         {usesKeypad ? (
           <View style={[styles.row, { height: 4 * rowHeight }]}>
