@@ -10,7 +10,6 @@ import { createStylesHook } from '../theme/useTheme.js';
 import { AppText } from './AppText.js';
 import { Button } from './Button.js';
 import { ErrorBanner } from './ErrorBanner.js';
-import { FieldRow } from './Field.js';
 import { Icon } from './Icon.js';
 import { TaskProgress } from './TaskProgress.js';
 
@@ -64,10 +63,20 @@ export function FileResult({ file, details, onSaved }) {
         {saveTask.isRunning ? (
           <TaskProgress title="Saving to folder…" task={saveTask} />
         ) : (
-          <FieldRow minChildWidth={104} weights={[1, 4]}>
-            <Button title="Share" icon="share-variant-outline" onPress={shareAction.run} />
-            <Button title="Save to folder" icon="folder-download-outline" onPress={saveTask.run} />
-          </FieldRow>
+          <View style={styles.buttons}>
+            <Button
+              title="Share"
+              icon="share-variant-outline"
+              onPress={shareAction.run}
+              style={styles.button}
+            />
+            <Button
+              title="Save to folder"
+              icon="folder-download-outline"
+              onPress={saveTask.run}
+              style={styles.button}
+            />
+          </View>
         )}
       </View>
       <ErrorBanner error={shareAction.error} messages={SHARE_ERROR_MESSAGES} />
@@ -86,4 +95,6 @@ const useStyles = createStylesHook((colors) => ({
   },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   texts: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -42,13 +42,13 @@ export function createCellFormatter(columnCount) {
 
   return {
     /** `textStyle`, when given, replaces the style that each text would get from its direction. */
-    formatRow(cells, rowNumber, textStyle) {
+    formatRow(cells, rowNumber, { height, textStyle }) {
       let cellsXml = '';
       for (let index = 0; index < cells.length; index += 1) {
         if (cells[index] === null || cells[index] === '') continue;
         cellsXml += formatCell(columnNames[index] + rowNumber, cells[index], textStyle);
       }
-      return `<row r="${rowNumber}">${cellsXml}</row>`;
+      return `<row r="${rowNumber}" ht="${height}">${cellsXml}</row>`;
     },
     getSharedStrings: () => [...stringsByText.keys()],
   };

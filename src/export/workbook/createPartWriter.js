@@ -2,8 +2,8 @@ import { Zip, ZipDeflate } from 'fflate';
 import { forEachPage } from '../forEachPage.js';
 
 // Level 0 wraps the bytes without compressing them: compression triples the time of an export in
-// an interpreter. The archive module's stored entries do not suit a workbook, because Java's ZIP
-// streams refuse a stored entry whose size follows its data.
+// an interpreter. The archive module's stored entries do not suit a workbook: readers built on
+// Java's ZipInputStream refuse a stored entry whose size follows its data.
 const DEFLATE_OPTIONS = { level: 0 };
 
 // ZIP's earliest date, which Excel writes too.

@@ -23,9 +23,9 @@ export const STYLES_XML = `${XML_DECLARATION}<styleSheet xmlns="http://schemas.o
 <cellStyleXfs count="1"><xf numFmtId="0" fontId="0" fillId="0" borderId="0"/></cellStyleXfs>
 <cellXfs count="6">
 <xf numFmtId="0" fontId="0" fillId="0" borderId="0" xfId="0"/>
-<xf numFmtId="0" fontId="0" fillId="0" borderId="0" xfId="0" applyAlignment="1"><alignment vertical="top"/></xf>
+<xf numFmtId="0" fontId="0" fillId="0" borderId="0" xfId="0" applyAlignment="1"><alignment horizontal="left" vertical="top"/></xf>
 ${formatTextStyle(0, 0)}
-${formatTextStyle(0, 0, 'horizontal="right" readingOrder="2"')}
+${formatTextStyle(0, 0, 'horizontal="right" indent="1" readingOrder="2"')}
 ${formatTextStyle(2, 0)}
 ${formatTextStyle(1, 2)}
 </cellXfs>

@@ -9,20 +9,23 @@ import {
   splitXml,
 } from './createPackage.js';
 import { createPartWriter } from './createPartWriter.js';
+import { estimateRowHeight } from './estimateRowHeight.js';
 import { describeRelationshipsPart, findLinks, formatHyperlinks } from './formatLinks.js';
 import { splitLongCells } from './splitLongCells.js';
 import { STYLES } from './styles.js';
 
 const DATA_SHEET_RELATIONSHIPS_PART = 'xl/worksheets/_rels/sheet1.xml.rels';
+const HEADER_ROW = { height: 20, textStyle: STYLES.heading };
 
 function describeSheetPart(sheetXml, { columns, rows }, formatter, links = []) {
   const [head, tail] = splitXml(sheetXml, /<sheetData>.*<\/sheetData>/);
   const [filterXml, endXml] = splitXml(tail, /(?=<ignoredErrors>)/);
   const headers = columns.map((column) => column.header);
   return {
-    head: `${head}<sheetData>${formatter.formatRow(headers, 1, STYLES.heading)}`,
+    head: `${head}<sheetData>${formatter.formatRow(headers, 1, HEADER_ROW)}`,
     items: rows,
-    formatItem: (row, index) => formatter.formatRow(row, index + 2),
+    formatItem: (row, index) =>
+      formatter.formatRow(row, index + 2, { height: estimateRowHeight(row, columns) }),
     tail: `</sheetData>${filterXml}${formatHyperlinks(links)}${endXml}`,
   };
 }
@@ -47,7 +50,7 @@ export async function writeWorkbook(writer, tables, taskOptions = {}) {
   const {
     [DATA_SHEET_PART]: dataSheetXml,
     [CATALOG_SHEET_PART]: catalogSheetXml,
-    [SHARED_STRINGS_PART]: replacedStringsXml,
+    [SHARED_STRINGS_PART]: discardedStringsXml,
     ...finishedParts
   } = createPackage({ dataTable, catalogTable });
   const formatter = createCellFormatter(

@@ -43,7 +43,7 @@ export const FORMAT_OPTIONS = {
     getWarning: () => null,
   },
   excelWithPhotos: {
-    icon: 'folder-multiple-image',
+    icon: 'image-multiple-outline',
     title: 'Excel with photos',
     hasRowMode: true,
     getSubtitle: ({ photoBytes }) =>

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { formatLine } from '../../../src/export/epidoc/formatLine.js';
 import { toSegments } from '../../../src/export/epidoc/toSegments.js';
 import { readXmlText } from '../../support/exportReaders.js';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { splitText } from '../../../src/export/workbook/splitLongCells.js';
 import { getTextStyle, STYLES } from '../../../src/export/workbook/styles.js';
 import { writeWorkbook } from '../../../src/export/workbook/writeWorkbook.js';
@@ -79,6 +79,16 @@ describe('layout', () => {
     const [, styleIndex] = getSheetXml(workbook).match(/<c r="A2" s="(\d+)"/);
     const cellStyles = workbook.parts['xl/styles.xml'].split('<cellXfs')[1].split('<xf ').slice(1);
     expect(cellStyles[styleIndex]).toContain('wrapText="1"');
+  });
+
+  test.each([
+    ['one line', 'a', 17],
+    ['three lines', 'a\nb\nc', 51],
+    ['a line that wraps', 'word '.repeat(12), 34],
+    ['more lines than Excel can show', 'a\n'.repeat(40), 409],
+  ])('a row with %s states its height', async (_, text, expectedHeight) => {
+    const sheetXml = getSheetXml(await writeAndRead([[text, null]]));
+    expect(sheetXml).toContain(`<row r="2" ht="${expectedHeight}">`);
   });
 
   test.each([
