@@ -34,6 +34,8 @@ function getScreenOptions({ navigation, route }) {
   if (route.name === ROUTES.catalogs) return { title: '' };
   return {
     title: '',
+    // From iOS 26 a swipe anywhere goes back, which would take over panning a photo or the plan.
+    fullScreenGestureEnabled: false,
     headerBackVisible: false,
     headerLeft: () => <IconButton icon="arrow-left" label="Back" onPress={navigation.goBack} />,
   };
