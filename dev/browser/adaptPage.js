@@ -1,8 +1,10 @@
 // A phone draws no focus outline, and its scroll bars take no width. Other controls keep the
-// outline for keyboard users. A multiline input grows with its text.
+// outline for keyboard users. A multiline input grows with its text. A covered screen keeps its
+// layout, as on the native stack; at zero size a FlashList would lose its scroll position.
 const PAGE_STYLE = `
   input:focus, textarea:focus, select:focus { outline: none; }
   textarea { field-sizing: content; }
+  [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }
   * { scrollbar-width: none; }`;
 
 // The phone needs this property; react-native-web reports it and drops it.
