@@ -23,10 +23,10 @@ function Dot({ center, radius, style, ...props }) {
 function UserPosition({ point, viewport, size }) {
   const styles = useStyles();
   const center = toScreenPoint(point, viewport, size);
-  if (!isInView(center, size, USER_RADIUS)) return null;
-  // A larger circle would cover the view all the same.
+  // The limit keeps a poor fix at a close zoom from creating a view of many screens.
   const maxRadius = Math.hypot(size.width, size.height);
   const accuracyRadius = Math.min(maxRadius, (point.accuracyM ?? 0) * viewport.scale);
+  if (!isInView(center, size, Math.max(USER_RADIUS, accuracyRadius))) return null;
   return (
     <>
       <Dot center={center} radius={accuracyRadius} style={styles.accuracy} />
