@@ -20,7 +20,8 @@ async function openMonumentWithPhotos(context) {
   await openCatalog(context);
   await page.getByRole('button', { name: /^Monument 2,/ }).click();
   await pressButton(page, 'From gallery');
-  await page.getByRole('button', { name: /^Photo 3/ }).waitFor();
+  await page.getByRole('button', { name: /^Photo 4/ }).waitFor();
+  await page.getByLabel('Saving photo').waitFor({ state: 'detached' });
 }
 
 function createLocationScenario(locationMode, noticeText) {
@@ -51,7 +52,7 @@ export const scenarios = {
     await page.getByLabel('Material', { exact: true }).fill('sandstone');
     await page.getByLabel('Shape', { exact: true }).fill('round-topped stele');
     await pressButton(page, 'Add next');
-    await page.getByText('Same as the previous stone?').waitFor();
+    await page.getByText('Previous stone').waitFor();
     await capture('capturing', { height: 1200 });
   },
 
@@ -95,6 +96,7 @@ export const scenarios = {
     await addMonument(context);
     await dev.denyCamera();
     await pressButton(page, 'Take photo');
+    await page.getByText('The camera is not allowed').waitFor();
     await capture('denied');
     await dev.denyCamera(false);
     await dev.fillDisk();

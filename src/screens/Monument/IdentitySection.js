@@ -26,6 +26,7 @@ export function IdentitySection({ monumentId }) {
           parse={parseMonumentNumber}
           validate={validateNumber}
           keyboardType="number-pad"
+          returnKeyType="done"
           inputStyle={getFontStyle('bold', false)}
         />
         <RecordField

@@ -64,3 +64,12 @@ test('opening and closing the fields changes nothing', async () => {
   await advanceTime(SETTLE_DURATION_MS);
   expect(queryPositions(services)).toEqual([LOCATED]);
 });
+
+test('a position that was typed over can be restored', async () => {
+  const services = await openManualEntry(LOCATED);
+  await setText('Latitude', '12');
+  await press('Done');
+  await press('Restore');
+  await advanceTime(SETTLE_DURATION_MS);
+  expect(queryPositions(services)).toEqual([LOCATED]);
+});

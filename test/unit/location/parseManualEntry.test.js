@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { formatManualEntry, parseManualEntry } from '../../../src/location/parseManualEntry.js';
 
 test('two empty fields clear the position', () => {

@@ -22,7 +22,7 @@ export function LocationSection({ monumentId }) {
   );
   const capture = useCapture(monumentId, useRoute().params.addedAt !== undefined);
   const [isEnteringManually, setIsEnteringManually] = useState(false);
-  // What Recapture or Clear replaced: one stray tap at a desk must not cost a position.
+  // The first position that the user replaced: a stray tap at a desk must not cost it.
   const [earlierPosition, setEarlierPosition] = useState(null);
   const hasPosition = position.lat !== null;
   const isSearching = capture.status === 'searching';
@@ -56,6 +56,7 @@ export function LocationSection({ monumentId }) {
   }
 
   function toggleManualEntry() {
+    if (!isEnteringManually) keepEarlierPosition();
     capture.cancel();
     setIsEnteringManually(!isEnteringManually);
   }
@@ -86,7 +87,7 @@ export function LocationSection({ monumentId }) {
           actions={[{ title: 'Restore', onPress: restorePosition }]}
         />
       )}
-      <FieldRow>
+      <FieldRow minChildWidth={140}>
         <Button title="Recapture" onPress={recapturePosition} />
         <Button
           title={isEnteringManually ? 'Done' : 'Enter manually'}

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { Banner } from '../../../components/Banner.js';
 import { useServices } from '../../../hooks/useServices.js';
 import { getOutlierDistanceM } from '../../../location/getOutlierDistanceM.js';
-import { formatDistance } from '../../../plan/formatDistance.js';
+import { formatDistance } from '../../../plan/describePlan.js';
 import { selectMonumentField } from '../../../store/monumentSelectors.js';
 
 // `useDatabaseQuery` would scan the catalog again after every autosave.

@@ -53,7 +53,7 @@ export function PhotosSection({ monumentId }) {
     >
       <PhotoStrip photos={photos} queuedCount={queuedCount} />
       <PickerError error={picking.error} />
-      <FieldRow>
+      <FieldRow minChildWidth={140}>
         <Button
           title="Take photo"
           icon="camera-outline"

@@ -31,6 +31,7 @@ export function PhysicalSection({ monumentId }) {
             accessibilityHint="In centimetres"
             parse={parseDimension}
             keyboardType="decimal-pad"
+            returnKeyType="done"
           />
         ))}
       </FieldRow>

@@ -26,7 +26,7 @@ export function PreviousStoneOffer({ monumentId }) {
     <Banner
       tone="accent"
       icon="content-copy"
-      title="Same as the previous stone?"
+      title="Previous stone"
       message={values.join(', ')}
       actions={[{ title: 'Use same', onPress: applySuggestions }]}
     />

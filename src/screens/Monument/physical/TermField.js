@@ -16,6 +16,7 @@ export function TermField({ monumentId, field, label, terms }) {
       monumentId={monumentId}
       field={field}
       label={label}
+      placeholder="Type or pick"
       autoCapitalize="none"
       inputStyle={styles.input}
       trailing={
