@@ -7,6 +7,7 @@ import { useTheme } from '../theme/useTheme.js';
 import { AppText } from './AppText.js';
 import { Button } from './Button.js';
 import { Icon } from './Icon.js';
+import { LINE_ROW_STYLES, LINE_TEXT_STYLES } from './LineNumber.js';
 
 function describeDifference(comparison, fieldLabel, storedDate) {
   const storedText = `The ${fieldLabel.toLowerCase()} entered, ${formatLongDate(storedDate)},`;
@@ -69,9 +70,11 @@ export function DateSuggestionCard({
 function Quotation({ text }) {
   const direction = getLineDirection(text, 'hebrew');
   return (
-    <AppText style={[styles.quotation, direction === 'rtl' && styles.rightToLeft]}>
-      {addDirectionMark(text, direction)}
-    </AppText>
+    <View style={LINE_ROW_STYLES[direction]}>
+      <AppText style={[styles.quotation, LINE_TEXT_STYLES[direction]]}>
+        {addDirectionMark(text, direction)}
+      </AppText>
+    </View>
   );
 }
 
@@ -102,7 +105,6 @@ function DateChoice({ choice: { isoDate, title, details }, verb, fieldLabel, onU
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.md, borderRadius: radii.button },
   quotation: { fontSize: 18, lineHeight: 28 },
-  rightToLeft: { direction: 'ltr', textAlign: 'right', writingDirection: 'rtl' },
   choice: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -10,6 +10,7 @@ const WEEKDAY_NAMES = [
   'Friday',
   'Saturday',
 ];
+const NO_BREAK_SPACE = '\u00A0';
 // The first Gregorian day in Russia.
 const JULIAN_CALENDAR_END = '1918-02-14';
 
@@ -27,7 +28,7 @@ const WARNING_MESSAGES = {
   COUNTED_FROM_BURIAL: () => 'Counted back from the day of the burial.',
   COUNTED_FROM_DEATH: () => 'Counted from the day of the death.',
   YEAR_FROM_CIVIL_DATE: () => 'The year is taken from the civil date on the stone.',
-  CHRONOGRAM: () => 'The year is the sum of the marked letters.',
+  CHRONOGRAM: () => 'The year is the sum of the letters of a word or a verse.',
   UNCERTAIN_LETTERS: () => 'Some letters of this date are restored or doubtful.',
   IMPOSSIBLE_DAY: ({ dayCount }, { month, year }) =>
     `${HEBREW_MONTH_NAMES[month].latin} ${year} has only ${dayCount} days. Check the day.`,
@@ -48,13 +49,14 @@ export function listDateChoices({ hebrewDate, gregorianDate, julianDate, weekday
     return partialDates.map((isoDate) => ({
       isoDate,
       title: formatLongDate(isoDate),
-      details: hebrewText,
+      details: hebrewDate.month ? hebrewText : `Hebrew year ${hebrewText}`,
     }));
   }
 
   const title = `${WEEKDAY_NAMES[weekday - 1]}, ${formatLongDate(gregorianDate)}`;
   const julianText = formatLongDate(julianDate).replace(` ${gregorianDate.slice(0, 4)}`, '');
+  const julianPhrase = `Julian ${julianText}`.replaceAll(' ', NO_BREAK_SPACE);
   const details =
-    gregorianDate < JULIAN_CALENDAR_END ? `${hebrewText} · Julian ${julianText}` : hebrewText;
+    gregorianDate < JULIAN_CALENDAR_END ? `${hebrewText} · ${julianPhrase}` : hebrewText;
   return [{ isoDate: gregorianDate, title, details }];
 }

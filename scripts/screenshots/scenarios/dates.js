@@ -1,5 +1,3 @@
-const WHOLE_FORM = { height: 2400 };
-
 function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });
 }
@@ -18,14 +16,12 @@ async function openMonument({ page, dev }, lines) {
   await page.getByRole('button', { name: /^Monument 1,/ }).click();
 }
 
-async function scrollToTop(locator) {
-  await locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
-}
+// The persons are far down the form, and a scroll position does not survive a change of width.
+const WHOLE_FORM = { height: 2600 };
 
 export const scenarios = {
   async person({ page, dev, capture }) {
     await openMonument({ page, dev }, ['פ״נ', 'משה בן יצחק', 'נפטר יום ו׳ כ״ג אייר', 'תרנ״ב לפ״ק']);
-    await scrollToTop(page.getByRole('heading', { name: 'Persons' }));
     await capture('empty', WHOLE_FORM);
 
     await getButton(page, 'Add person').click();

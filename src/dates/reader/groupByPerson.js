@@ -1,8 +1,11 @@
-import { countWordsBetween } from './readMentions.js';
+import { countWordsBetween } from './readParts.js';
+
+// A birth, a burial, and a death in two fragments.
+const MAX_EVENT_COUNT = 4;
 
 /**
- * Splits the events of a stone, in the order of the text, into one list per person. A person has
- * at most one event of each type; a date that the stone repeats is kept once.
+ * Splits the events of a stone, in the order of the text, into one list per person. A second
+ * event of the same type starts the next person; a date that the stone repeats is kept once.
  */
 export function groupByPerson(events) {
   const persons = [];
@@ -26,7 +29,7 @@ export function groupByPerson(events) {
 
 function belongsToPerson(event, person, nextEvent) {
   const sameTypeEvent = person.find(({ eventType }) => eventType === event.eventType);
-  if (sameTypeEvent) return person.length < 4 && isFragmentOf(sameTypeEvent, event);
+  if (sameTypeEvent) return person.length < MAX_EVENT_COUNT && isFragmentOf(sameTypeEvent, event);
   if (event.eventType !== 'birth' || nextEvent?.eventType !== 'death') return true;
 
   // A birth between two deaths belongs to the nearer one.

@@ -96,14 +96,11 @@ export function readWeekday(tokens, index, context) {
   const fields = { weekday: number.value };
   if (next?.type === 'weekday' && next.prefix === 'ב') return { length: 2, fields };
   if (token.followsDayWord) return { length: 1, fields };
+  if (token.isSpelledOut) return null;
 
-  const rules = [
-    readNewMoon,
-    readFestival,
-    readDayAndMonth,
-    ...(context.followsPart ? [readDayNumber] : []),
-  ];
-  const precedesDay = !token.isSpelledOut && rules.some((rule) => rule(tokens, index + 1));
+  const precedesDay =
+    [readNewMoon, readFestival, readDayAndMonth].some((rule) => rule(tokens, index + 1)) ||
+    (context.followsPart && readDayNumber(tokens, index + 1));
   return precedesDay ? { length: 1, fields } : null;
 }
 

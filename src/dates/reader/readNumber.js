@@ -11,7 +11,15 @@ export function readNumber(tokens, index) {
     const isSum = next.prefix.startsWith('ו') && token.value < 10 !== next.value < 10;
     if (isTeen || isSum) return { value: token.value + next.value, length: 2 };
   }
+  if (isSplitDay(tokens, index)) return { value: token.value + next.value, length: 2 };
   return { value: token.value, length: 1 };
+}
+
+/** Each letter of a day may stand apart: כ׳ ג׳ אייר is the 23rd. */
+function isSplitDay(tokens, index) {
+  const [first, second, third] = tokens.slice(index, index + 3);
+  if (third?.type !== 'month' || second.followsDayWord) return false;
+  return /^ב?(?:[יכ] [א-ט]|ט [וז])$/.test(`${first.word.key} ${second.word.key}`);
 }
 
 /** Reads a day of the month. ל״ה is read as 35, not as "on the 5th", so it is rejected. */

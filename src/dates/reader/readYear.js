@@ -1,9 +1,10 @@
 import { isSupportedYear } from '../hebrewCalendar.js';
+import { readChronogram } from './readChronogram.js';
 import { readYearLetters } from './readYearLetters.js';
 
 const MAX_AGE = 130;
 const MAX_YEAR_TOKEN_COUNT = 12;
-const VERSE_TERMINATORS = new Set(['era', 'closing', 'event']);
+const UNMISTAKABLE_YEAR = /^ת[קרש][י-צ]/;
 
 /**
  * Reads the year at `tokens[index]`. Returns `{ length, fields: { year } }` or null. `year.value` is
@@ -12,11 +13,14 @@ const VERSE_TERMINATORS = new Set(['era', 'closing', 'event']);
  */
 export function readYear(tokens, index, context) {
   const token = tokens[index];
-  const isExpected = context.followsDate || Boolean(token.followsYearWord);
+  const isExpected =
+    context.followsDate ||
+    Boolean(token.followsYearWord) ||
+    (context.followsPart && UNMISTAKABLE_YEAR.test(token.word.key));
   const reading =
     readDigits(token, context) ??
     readSpelledOutYear(tokens, index, isExpected) ??
-    readChronogram(tokens, index, isExpected, context.words) ??
+    readChronogram(tokens, index, context) ??
     readYearLetters(tokens, index, isExpected);
   if (!reading) return null;
 
@@ -41,8 +45,7 @@ function readDigits({ isInDigits, value }, { followsDate }) {
 /** Reads "five thousand and six hundred and fifty", in words or mixed with numerals. */
 function readSpelledOutYear(tokens, index, isExpected) {
   const [first, second] = [tokens[index], tokens[index + 1]];
-  if (first.type !== 'number' || !(first.isSpelledOut || second?.type === 'multiplier'))
-    return null;
+  if (!first.isSpelledOut && second?.type !== 'multiplier') return null;
 
   let value = 0;
   let length = 0;
@@ -58,36 +61,6 @@ function readSpelledOutYear(tokens, index, isExpected) {
   const nextType = tokens[index + length]?.type;
   const isComplete = value >= 1000 ? nextType !== 'gap' : nextType === 'era' && isExpected;
   // One letter name, such as תי״ו, is read as a numeral.
-  if (length === 1 && first.word.hasGershayim) return null;
+  if (length === 0 || (length === 1 && first.word.hasGershayim)) return null;
   return isComplete ? { value, length } : null;
-}
-
-/** Adds up the dotted letters of a verse. */
-function readChronogram(tokens, index, isExpected, words) {
-  if (!isExpected && tokens[index].word.dottedLetterSum === 0) return null;
-
-  const following = tokens.slice(index, index + MAX_YEAR_TOKEN_COUNT);
-  const terminatorIndex = following.findIndex((token) => VERSE_TERMINATORS.has(token.type));
-  const verse = terminatorIndex < 0 ? following : following.slice(0, terminatorIndex);
-  const endsWithEra = following[terminatorIndex]?.type === 'era';
-  if (verse.length === 0 || !(isExpected || endsWithEra)) return null;
-  if (verse.some((token, position) => isOutsideVerse(token, position))) return null;
-
-  const endWordIndex = following[terminatorIndex]?.word
-    ? words.indexOf(following[terminatorIndex].word, verse[0].firstWordIndex)
-    : verse.at(-1).lastWordIndex + 1;
-  const verseWords = words.slice(verse[0].firstWordIndex, endWordIndex);
-  const value = verseWords.reduce((sum, word) => sum + word.dottedLetterSum, 0);
-  if (value < 100 || isDottedNumeral(tokens, index, endsWithEra ? verse.length : 1)) return null;
-  return { value, length: verse.length, isChronogram: true };
-}
-
-function isOutsideVerse(token, position) {
-  return token.type === 'gap' || token.type === 'month' || (position > 0 && token.followsYearWord);
-}
-
-// Dots also stand for gershayim, on some or all letters of an ordinary numeral.
-function isDottedNumeral(tokens, index, verseLength) {
-  const numeral = readYearLetters(tokens, index, true);
-  return numeral?.value >= 400 && !numeral.isChronogram && numeral.length >= verseLength;
 }

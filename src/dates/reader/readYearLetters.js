@@ -37,10 +37,11 @@ function readNumeralSequence(tokens, index, isExpected) {
     length += 1;
   }
 
-  const { isMarked, hasGershayim } = tokens[index + length - 1].word;
+  const { isMarked, isAcronym, hasGershayim } = tokens[index + length - 1].word;
   const nextType = tokens[index + length]?.type;
-  const year = evaluateLetters(letters, hasGershayim, word.hasThousandsPrefix);
-  if (!year || (nextType === 'gap' && !hasGershayim)) return null;
+  const year = evaluateLetters(letters, isAcronym, word.hasThousandsPrefix);
+  const mayBeCutOff = nextType === 'gap' && !hasGershayim && !/[א-ט]$/.test(letters);
+  if (!year || mayBeCutOff) return null;
 
   // Many words and titles are valid numerals, so the less typical a year, the more context it needs.
   const hasEra = nextType === 'era' || (hasGershayim && tokens[index + length]?.word.key === 'ל');
@@ -63,14 +64,14 @@ function canContinueNumeral(letters, token, next) {
   return next.word.key !== 'ל' || token.word.key.length === 1;
 }
 
-function evaluateLetters(letters, hasGershayim, hasThousandsPrefix) {
+function evaluateLetters(letters, isAcronym, hasThousandsPrefix) {
   const hasThousands = (hasThousandsPrefix ? /^[דה]./ : /^[דה][תשרק]/).test(letters);
   const shortLetters = letters.slice(hasThousands ? 1 : 0).replace(LETTER_NAME, (name) => name[0]);
   const shortYear = sumLetters(shortLetters);
   const value = shortYear + (hasThousands ? THOUSANDS[letters[0]] : 0);
 
   if (isStandardNumeral(shortLetters)) return { value };
-  if (!hasGershayim || shortYear < 300 || shortYear >= 1000) return null;
+  if (!isAcronym || shortYear < 300 || shortYear >= 1000) return null;
   // Letters are reordered to avoid an ominous word, or to spell a hopeful one.
   if (shortYear >= 400 && isStandardNumeral(sortLettersByValue(shortLetters))) return { value };
   // A word may stand for its sum, but one that starts like a year is a misread numeral.

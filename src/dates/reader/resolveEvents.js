@@ -1,4 +1,4 @@
-import { countWordsBetween, hasDateField } from './readMentions.js';
+import { countWordsBetween, hasDateField } from './readParts.js';
 import { MAX_DAYS_UNTIL_BURIAL, resolveFuneral } from './resolveFuneral.js';
 import { resolveMention } from './resolveMention.js';
 

@@ -35,14 +35,12 @@ function shareParts(mention, partner, direction) {
   if (getMonth(mention)) return shared;
 
   if (mention.newMoon && !partner.day) {
-    shared.newMoon = { ...mention.newMoon, month: getMonth(partner) };
-  } else if (
-    (earlier.day ?? 0) <= (later.day ?? 0) &&
-    (mention.day || partner.day > MAX_COUNTED_DISTANCE)
-  ) {
-    shared.month = getMonth(partner);
+    return { ...shared, newMoon: { ...mention.newMoon, month: getMonth(partner) } };
   }
-  return shared;
+  const isInSameMonth = mention.day
+    ? (earlier.day ?? 0) <= (later.day ?? 0)
+    : direction < 0 && partner.day > MAX_COUNTED_DISTANCE;
+  return isInSameMonth ? { ...shared, month: getMonth(partner) } : shared;
 }
 
 /** Finds the day near the partner's day that fits what `mention` says. */

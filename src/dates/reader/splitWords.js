@@ -52,13 +52,16 @@ export function splitWords(lines) {
 function describeWord(text) {
   const carvedText = text.normalize('NFKD').replace(SURPLUS_LETTERS, '');
   const plainText = carvedText.replace(/[[\]()⟨⟩<>|\p{Cf}]/gu, '');
+  const dottedLetters = (plainText.match(DOTTED_LETTERS) ?? []).join('');
+  const hasGershayim = GERSHAYIM_MARKS.test(plainText);
   return {
     key: toWordKey(plainText),
     isMarked: NUMERAL_MARKS.test(text) || NUMERAL_MARKS.test(plainText),
-    hasGershayim: GERSHAYIM_MARKS.test(plainText),
+    hasGershayim,
+    isAcronym: hasGershayim || dottedLetters !== '',
     hasThousandsPrefix: THOUSANDS_PREFIX.test(plainText),
     isDamaged: LOST_LETTERS.test(carvedText),
     isDoubtful: DOUBT_MARKS.test(carvedText),
-    dottedLetterSum: sumLetters((plainText.match(DOTTED_LETTERS) ?? []).join('')),
+    dottedLetterSum: sumLetters(dottedLetters),
   };
 }

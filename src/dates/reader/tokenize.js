@@ -3,6 +3,7 @@ import { lookUpPhrase, splitPrefixes } from './lookUpPhrase.js';
 
 const DAY_PREFIX = /^ו?[בל]?$/;
 const ERA_KEYS = ['לפק', 'לפרט'];
+const NAME_MARKER_KEYS = ['ר', 'רב', 'רבי', 'מר', 'כמר', 'הרר', 'בנ', 'בת', 'בר', 'אשת'];
 const DAY_WORD = { type: 'prefix', flags: { followsDayWord: true } };
 const UNITS_BEFORE_TENS = /^(ב?)([א-ט][יכ])$/;
 
@@ -41,6 +42,8 @@ function classifyWords(words, index) {
   if (isAbbreviatedDayWord(words, index)) return { token: DAY_WORD };
 
   const phrase = lookUpPhrase(words, index);
+  if (isName(phrase, words[index - 1])) return { token: { type: 'other' } };
+
   const numeral = readNumeral(word);
   // Many abbreviations are numerals too: ל״ח is 38 before it is "of the month", and ת״ב לפ״ק is 402.
   const isNumeralLikelier =
@@ -53,6 +56,12 @@ function classifyWords(words, index) {
   );
 }
 
+/** מנחם, ניסן and פסח are names after a title or a word of kinship. */
+function isName(phrase, previousWord) {
+  const isNameLike = ['month', 'festival'].includes(phrase?.token.type) && phrase.prefix === '';
+  return isNameLike && NAME_MARKER_KEYS.includes(previousWord?.key);
+}
+
 /** Such a year may share its letters with an abbreviation: ה׳ר״ח is 5208. */
 function isYearWithThousands({ key, hasThousandsPrefix }) {
   return hasThousandsPrefix && key.startsWith('ה') && isStandardNumeral(key.slice(1));
@@ -61,7 +70,9 @@ function isYearWithThousands({ key, hasThousandsPrefix }) {
 /** י׳ before a weekday abbreviates יום; elsewhere it is 10. */
 function isAbbreviatedDayWord(words, index) {
   if (!/^[בל]?י$/.test(words[index].key) || !words[index + 1]) return false;
-  const isWeekdayLetter = /^[א-ו]$/.test(words[index + 1].key) && words[index].isMarked;
+  const precedesMonth = words[index + 2] && lookUpPhrase(words, index + 2)?.token.type === 'month';
+  const isWeekdayLetter =
+    /^[א-ו]$/.test(words[index + 1].key) && words[index].isMarked && !precedesMonth;
   return isWeekdayLetter || lookUpPhrase(words, index + 1)?.token.type === 'weekday';
 }
 
@@ -76,8 +87,8 @@ function findWordAcrossLines(words, index) {
   return isBroken ? { ...phrase, wordCount: 2 } : null;
 }
 
-function readNumeral({ key, hasGershayim }) {
-  const [, prefix, reversedLetters] = (hasGershayim && UNITS_BEFORE_TENS.exec(key)) || [];
+function readNumeral({ key, isAcronym }) {
+  const [, prefix, reversedLetters] = (isAcronym && UNITS_BEFORE_TENS.exec(key)) || [];
   if (reversedLetters) {
     return { token: { type: 'number', value: sumLetters(reversedLetters) }, prefix };
   }

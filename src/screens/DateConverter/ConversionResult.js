@@ -33,7 +33,7 @@ export function ConversionResult({ target, hebrewDate }) {
   return (
     <Card>
       <DateSuggestionCard
-        heading="Civil date"
+        heading={fields.label}
         suggestion={suggestion}
         fieldLabel={fields.label}
         storedDate={person[fields.date]}

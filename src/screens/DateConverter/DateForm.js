@@ -37,7 +37,7 @@ export function DateForm({ target, dayAndMonth, yearText, onChangeDayAndMonth, o
   return (
     <>
       <Card>
-        <FieldRow weights={[1, 3]}>
+        <FieldRow>
           <PickListField
             label="Day"
             options={DAY_OPTIONS}
@@ -49,7 +49,11 @@ export function DateForm({ target, dayAndMonth, yearText, onChangeDayAndMonth, o
             options={MONTH_OPTIONS}
             value={month}
             onChange={(nextMonth) => onChangeDayAndMonth({ day, month: nextMonth })}
-          />
+          >
+            <AppText numberOfLines={1}>
+              {HEBREW_MONTH_NAMES[month]?.latin ?? UNKNOWN_OPTION.label}
+            </AppText>
+          </PickListField>
         </FieldRow>
         <TextField
           label="Year"

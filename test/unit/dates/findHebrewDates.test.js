@@ -171,6 +171,17 @@ describe('uncertainty', () => {
     ]);
   });
 
+  test('offers both years for the eve of the new year', () => {
+    expect(listDatesWithWarnings('נפטר ער״ה תרנ״ב')).toEqual([
+      ['1891-10-02', 'AMBIGUOUS_DAY'],
+      ['1892-09-21', 'AMBIGUOUS_DAY'],
+    ]);
+  });
+
+  test('does not take a name for a festival', () => {
+    expect(findDates('משה בן ר׳ פסח שנת תרנ״ב')[0].hebrewDate.month).toBeNull();
+  });
+
   test('offers both civil days of a night', () => {
     expect(listDatesWithWarnings('נפטר ליל ו׳ כ״ג אייר תרנ״ב')).toEqual([
       ['1892-05-20', 'AT_NIGHT'],

@@ -56,7 +56,7 @@ export function PersonCard({ monumentId, personId, order, personCount, isNew, su
         {renderTextField('hebrewName', 'Hebrew name', { autoCapitalize: 'words' })}
       </FieldRow>
       <SexField label={qualifyLabel('Sex')} {...target} />
-      <FieldRow>
+      <FieldRow minChildWidth={130}>
         {DATE_FIELDS.map((fields) => (
           <PersonDateField
             key={fields.date}
@@ -71,7 +71,7 @@ export function PersonCard({ monumentId, personId, order, personCount, isNew, su
         {DATE_FIELDS.map((fields) =>
           renderTextField(fields.original, `${fields.label} as written`, {
             autoCapitalize: 'none',
-            placeholder: 'Hebrew or Latin letters',
+            placeholder: 'Such as 23 Iyar 5652',
           }),
         )}
       </FieldRow>
