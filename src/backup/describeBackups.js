@@ -17,10 +17,12 @@ export function formatFileTime(file, now) {
 
 /** Returns "214 monuments · 1.2 GB" for a file of `listBackups`, `listSnapshots` or a kept state. */
 export function formatFileDetails(file) {
-  const monuments = formatCount(file.monumentCount, 'monument');
-  if (file.kind === 'kept') return `${monuments} · ${UNDO_WORDING[file.replacedBy].origin}`;
-  const details = `${monuments} · ${formatByteSize(file.sizeBytes)}`;
-  return file.kind === 'manual' && !file.hasPhotos ? `${details} · no photos` : details;
+  const parts = [formatCount(file.monumentCount, 'monument')];
+  if (file.kind === 'kept') parts.push(UNDO_WORDING[file.replacedBy].origin);
+  else parts.push(formatByteSize(file.sizeBytes));
+  if (file.kind === 'manual' && !file.hasPhotos) parts.push('no photos');
+  // A narrow row then wraps between the parts, not between a number and its unit.
+  return parts.map((part) => part.replaceAll(' ', '\u00A0')).join(' · ');
 }
 
 /** Returns "Backup from today at 12:05". */

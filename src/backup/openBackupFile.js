@@ -24,6 +24,15 @@ function assertDataFileSize(sizeBytes) {
   }
 }
 
+async function readDocument(files, path) {
+  const text = await files.readText(path);
+  // Decoding turns each byte that is not UTF-8 into U+FFFD, which takes three bytes itself.
+  if (text.includes('\uFFFD') && new TextEncoder().encode(text).length > files.getSize(path)) {
+    throw new AppError('WRONG_ENCODING', `${path} is not UTF-8`);
+  }
+  return parseDocument(text);
+}
+
 // data.json goes through a file, because the platform decodes text natively only from one.
 async function readArchive({ files, ids }, reader, yieldIfDue) {
   const entries = await readZipDirectory(reader, yieldIfDue);
@@ -38,7 +47,7 @@ async function readArchive({ files, ids }, reader, yieldIfDue) {
     if (crc32 !== dataEntry.crc32) {
       throw createDamageError(`data.json has CRC ${crc32}, declared ${dataEntry.crc32}`);
     }
-    return { document: parseDocument(await files.readText(path)), photoEntries };
+    return { document: await readDocument(files, path), photoEntries };
   } finally {
     files.remove(path);
   }
@@ -53,7 +62,7 @@ async function readContent(services, path, yieldIfDue) {
     if (UTF16_START.test(start)) throw new AppError('WRONG_ENCODING', `${path} is UTF-16`);
     if (!JSON_START.test(start)) throw new AppError('NOT_A_BACKUP', `${path} is not ZIP or JSON`);
     assertDataFileSize(reader.size);
-    const document = parseDocument(await services.files.readText(path));
+    const document = await readDocument(services.files, path);
     return { document, photoEntries: new Map() };
   } finally {
     reader.close();

@@ -13,7 +13,6 @@ function createRefusal(code, details) {
 
 /** Parses the text of a data.json and checks its version and its lists, but not their entities. */
 export function parseDocument(text) {
-  if (text.includes('\uFFFD')) throw new AppError('WRONG_ENCODING', 'data.json is not UTF-8');
   let document;
   try {
     document = JSON.parse(text.startsWith('\uFEFF') ? text.slice(1) : text);

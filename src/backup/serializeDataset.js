@@ -12,8 +12,7 @@ function* serializeList(name, items, selectEntities = (item) => item) {
   for (let start = 0; start < items.length; start += ITEMS_PER_PAGE) {
     const entities = items.slice(start, start + ITEMS_PER_PAGE).flatMap(selectEntities);
     if (entities.length === 0) continue;
-    // The reader takes an unescaped U+FFFD for bytes that were not UTF-8.
-    yield separator + JSON.stringify(entities).slice(1, -1).replaceAll('\uFFFD', '\\ufffd');
+    yield separator + JSON.stringify(entities).slice(1, -1);
     separator = ',\n';
   }
   yield ']';

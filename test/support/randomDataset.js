@@ -126,7 +126,7 @@ export function createRandomDataset(seed, { catalogCount = 2, monumentCount = 3 
 /** Stores `dataset`, and the files that its `photoBytes` has, on a device and returns its services. */
 export async function storeDataset(dataset, services = createFakeServices()) {
   for (const { fileName } of listPhotos(dataset)) {
-    const bytes = dataset.photoBytes.get(fileName);
+    const bytes = dataset.photoBytes?.get(fileName);
     if (bytes) services.files.addFile(getPhotoPath(fileName), bytes);
   }
   const database = await openDatabase(services.sqlite);

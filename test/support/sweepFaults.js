@@ -24,7 +24,7 @@ async function runOnce({ createDevice, runOperation, readState }, scheduleFault)
   device.faults.restart();
   await session.stop().catch(() => {});
   const nextSession = await startSettledSession(device);
-  const state = await readState(nextSession.services);
+  const state = await readState(nextSession.services, nextSession);
   await nextSession.stop();
   return { state, error, callCount };
 }
@@ -32,7 +32,7 @@ async function runOnce({ createDevice, runOperation, readState }, scheduleFault)
 /**
  * Interrupts `runOperation(session)` at each of its storage calls in turn, once as a crash and once
  * as a full disk, restarts the app, and reads the state. `createDevice()` returns fake services
- * with the same content each time, and `readState(services)` may be async.
+ * with the same content each time, and `readState(services, session)` may be async.
  *
  * Returns `{ pointCount, mixedPoints }`. `mixedPoints` names the runs that ended in neither the
  * state from before the operation nor that of an uninterrupted one.

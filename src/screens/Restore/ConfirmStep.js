@@ -1,11 +1,9 @@
 import { useMemo } from 'react';
 import { countDataset } from '../../backup/datasets.js';
 import { formatFileName } from '../../backup/describeBackups.js';
-import { REFUSAL_MESSAGES } from '../../backup/refusalMessages.js';
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
-import { ErrorBanner } from '../../components/ErrorBanner.js';
 import { FormScrollView } from '../../components/FormScrollView.js';
 import { BottomBar, Screen } from '../../components/Screen.js';
 import { QueryContent } from '../../components/StateViews.js';
@@ -15,6 +13,7 @@ import { countStoredData } from '../../database/datasetRepository.js';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery.js';
 import { useServices } from '../../hooks/useServices.js';
 import { DataComparison } from './DataComparison.js';
+import { RefusalBanner } from './RefusalBanner.js';
 
 async function readDeviceData(connection) {
   return { ...(await countStoredData(connection)), catalogs: await listCatalogs(connection) };
@@ -34,7 +33,7 @@ export function ConfirmStep({ source, task, onCancel }) {
 
   const footer = (
     <BottomBar>
-      <ErrorBanner error={task.error} title="Nothing was changed" messages={REFUSAL_MESSAGES} />
+      <RefusalBanner error={task.error} />
       {task.isRunning ? (
         <TaskProgress title="Restoring…" task={task} />
       ) : (
@@ -59,7 +58,11 @@ export function ConfirmStep({ source, task, onCancel }) {
             <Banner
               tone={isDeviceEmpty ? 'info' : 'warning'}
               title="Restoring replaces all current data"
-              message="What is on this device now is kept, with its photos, so you can undo this in Settings."
+              message={
+                isDeviceEmpty
+                  ? 'This device has no catalogs yet.'
+                  : 'What is on this device now is kept, with its photos, so you can undo this in Settings.'
+              }
             />
             <Card
               title={file ? formatFileName(file, clock.now()) : source.name}

@@ -3,10 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { listBackups, listSnapshots } from '../../backup/backupFiles.js';
 import { formatFileDetails, formatFileName, formatFileTime } from '../../backup/describeBackups.js';
 import { listKeptStateFiles } from '../../backup/keptStates.js';
-import { REFUSAL_MESSAGES } from '../../backup/refusalMessages.js';
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
-import { ErrorBanner } from '../../components/ErrorBanner.js';
 import { FormScrollView } from '../../components/FormScrollView.js';
 import { ListCard, ListRow } from '../../components/ListRow.js';
 import { BottomBar, Screen } from '../../components/Screen.js';
@@ -15,6 +13,7 @@ import { TaskProgress } from '../../components/TaskProgress.js';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery.js';
 import { useServices } from '../../hooks/useServices.js';
 import { spacing } from '../../theme/tokens.js';
+import { RefusalBanner } from './RefusalBanner.js';
 
 function FileSection({ title, hint, icon, files, task }) {
   const now = useServices().clock.now();
@@ -57,7 +56,7 @@ export function SourceStep({ task }) {
 
   const footer = (
     <BottomBar>
-      <ErrorBanner error={task.error} title="Nothing was changed" messages={REFUSAL_MESSAGES} />
+      <RefusalBanner error={task.error} />
       {task.isRunning ? (
         <TaskProgress title="Checking the file…" task={task} />
       ) : (
