@@ -19,8 +19,8 @@ function unwrapText(text) {
 
 function readLicenseText(directory) {
   const name = getPackageName(directory);
-  // These packages are published from React Native's repository without its license file.
-  if (name.startsWith('@react-native/')) return readLicenseText('node_modules/react-native');
+  // Meta publishes these without a license file, under the same MIT notice as React Native.
+  if (/^(@react-native\/|metro-)/.test(name)) return readLicenseText('node_modules/react-native');
 
   const fileNames = readdirSync(directory).filter((fileName) =>
     /^(licen[cs]e|notice)/i.test(fileName),

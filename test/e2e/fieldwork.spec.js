@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
-import XLSX from 'xlsx';
+import { read, utils } from 'xlsx';
 import { createCatalog, test } from './fixtures.js';
 
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
@@ -35,8 +35,8 @@ async function exportRows(page) {
     page.waitForEvent('download'),
     getButton(page, 'Create file').click(),
   ]);
-  const { Sheets, SheetNames } = XLSX.read(await readFile(await download.path()));
-  return XLSX.utils.sheet_to_json(Sheets[SheetNames[0]]);
+  const { Sheets, SheetNames } = read(await readFile(await download.path()));
+  return utils.sheet_to_json(Sheets[SheetNames[0]]);
 }
 
 test('a stone goes from the empty app to a workbook', async ({ page }) => {
