@@ -11,7 +11,7 @@ import { CONDITIONS, LOCATION_SOURCES, PLACEMENTS, SCRIPTS, SEXES } from '../mod
 import { MAX_MONUMENT_NUMBER } from '../models/limits.js';
 import { normalizeText } from '../models/normalizeText.js';
 
-const ISO_TIMESTAMP = /^\d{4}-\d\d-\d\d(T|$)/;
+const ISO_TIMESTAMP = /^\d{4}-\d\d-\d\d([T ]|$)/;
 const PARTIAL_DATE = /^(\d{4}(-(0[1-9]|1[0-2])(-(0[1-9]|[12]\d|3[01]))?)?)?$/;
 
 const isTimestamp = (text) => ISO_TIMESTAMP.test(text) && !Number.isNaN(Date.parse(text));

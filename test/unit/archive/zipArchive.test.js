@@ -1,5 +1,5 @@
 import zlib from 'node:zlib';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { unzipSync, zipSync } from 'fflate';
 import { computeCrc32 } from '../../../src/archive/computeCrc32.js';
 import { createZipWriter } from '../../../src/archive/createZipWriter.js';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { unzipSync } from 'fflate';
 import { REFUSAL_MESSAGES } from '../../../src/backup/refusalMessages.js';
 import { getErrorMessage } from '../../../src/components/getErrorMessage.js';

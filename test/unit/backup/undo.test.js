@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { listSnapshots } from '../../../src/backup/backupFiles.js';
 import { listPhotos } from '../../../src/backup/datasets.js';
 import { countKeptOnlyPhotos, listKeptStateFiles } from '../../../src/backup/keptStates.js';
