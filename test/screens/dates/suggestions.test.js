@@ -83,6 +83,16 @@ describe('a date in the epitaph', () => {
     expect(screen.getByText('Death · from the epitaph, back, lines 3–4')).toBeOnTheScreen();
   });
 
+  test('follows a correction made in the epitaph editor', async () => {
+    await openMonument({ lines });
+
+    await press('Edit epitaph');
+    await setText(/line 3$/i, 'נפטר כ״ד אייר');
+    await press('Back');
+
+    expect(screen.getByText('Saturday, 21 May 1892')).toBeOnTheScreen();
+  });
+
   test('is not parsed again while a person is edited', async () => {
     await openMonument({ lines });
     findHebrewDates.mockClear();
