@@ -23,12 +23,16 @@ function removeOldestFiles(files, keptCount) {
   for (const { path } of listNewestFirst(files).slice(keptCount)) files.remove(path);
 }
 
-// The user cannot reach earlier exports to delete them, so they give way when space is short.
+// The user cannot reach earlier exports to delete them, so they give way when that makes room.
 function reserveSpace(files, requiredBytes) {
   try {
     assertAvailableSpace(files, requiredBytes);
-  } catch {
-    removeOldestFiles(files, 0);
+  } catch (error) {
+    const usedBytes = listNewestFirst(files).reduce(
+      (sum, { path }) => sum + files.getSize(path),
+      0,
+    );
+    if (error.details.availableBytes + usedBytes >= requiredBytes) removeOldestFiles(files, 0);
     assertAvailableSpace(files, requiredBytes);
   }
 }

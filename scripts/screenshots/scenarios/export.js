@@ -25,6 +25,14 @@ export const scenarios = {
     await capture('full-disk');
   },
 
+  // An export continues through timers, so it stays at its first step while they are paused.
+  async progress({ page, dev }) {
+    await openExport({ page, dev }, 'small');
+    await page.clock.pauseAt(Date.now() + 60_000);
+    await createFile(page, /^Excel with photos/);
+    await page.getByRole('button', { name: 'Cancel' }).waitFor();
+  },
+
   async omissions({ page, dev, capture }) {
     await openExport({ page, dev }, 'large', { monumentCount: 120 });
     await createFile(page, /^Map points/);

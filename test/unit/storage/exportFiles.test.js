@@ -49,6 +49,13 @@ describe('export files', () => {
     expect(listExports()).toEqual(['b.zip']);
   });
 
+  test('earlier ones stay when the new one would not fit anyway', async () => {
+    await createFile('a', MEBIBYTE);
+    services.files.setAvailableSpace(100 * MEBIBYTE);
+    await expect(createFile('b', 2 * MEBIBYTE)).rejects.toMatchObject({ code: 'STORAGE_FULL' });
+    expect(listExports()).toEqual(['a.zip']);
+  });
+
   test('expire after a day', async () => {
     await createFile('a');
     jest.advanceTimersByTime(2 * HOUR_MS);
