@@ -37,10 +37,11 @@ test.each([
   ['as a new catalog', null],
 ])('an interrupted import %s leaves the old state or the new one', async (title, targetId) => {
   const file = await createSentFile(buildDataset(INCOMING_RECORDS));
-  const { mixedPoints } = await sweepFaults({
+  const { pointCount, mixedPoints } = await sweepFaults({
     createDevice,
     runOperation: (session) => importFile(session, file, { targetId, choose: () => 'incoming' }),
     readState,
   });
+  process.stdout.write(`Fault points tried, import ${title}: ${pointCount}\n`);
   expect(mixedPoints).toEqual([]);
 });
