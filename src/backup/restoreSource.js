@@ -1,5 +1,6 @@
 import { countStoredData, replaceDataset } from '../database/datasetRepository.js';
 import { deleteKeptState } from '../database/keptStateRepository.js';
+import { listSnippets } from '../database/snippetRepository.js';
 import { createYielder } from '../storage/createYielder.js';
 import { scaleProgress } from '../storage/scaleProgress.js';
 import { addPhotoFiles } from './addPhotoFiles.js';
@@ -54,7 +55,10 @@ export function commitRestore(services, dataset, { keptStateId, ...taskOptions }
   const isUndo = keptStateId !== undefined;
   const options = { replacedBy: isUndo ? 'undo' : 'restore', signal: taskOptions.signal };
   return commitWithUndo(services, options, async (connection) => {
-    await writeDataset(connection, dataset, scaleProgress(taskOptions, 0.2, 1));
+    // A file from "Send catalog" has no snippets, and must not empty the epitaph editor's lists.
+    const keepsSnippets = !isUndo && dataset.snippets.length === 0;
+    const snippets = keepsSnippets ? await listSnippets(connection) : dataset.snippets;
+    await writeDataset(connection, { ...dataset, snippets }, scaleProgress(taskOptions, 0.2, 1));
     if (isUndo) await deleteKeptState(connection, keptStateId);
   });
 }

@@ -114,7 +114,7 @@ export function createRandomDataset(seed, { catalogCount = 2, monumentCount = 3 
       createRecord(random, { catalogId, number: index + 1 }, photoBytes),
     ),
   );
-  const snippets = random.createList(3, () => ({
+  const snippets = Array.from({ length: 2 }, () => ({
     id: random.createId(),
     ...random.createTexts('label', 'text', 'meaning', 'category'),
     script: random.pickOne(SCRIPTS),

@@ -1,7 +1,9 @@
 import { unzipSync } from 'fflate';
+import { restoreSource } from '../../../src/store/restoreThunks.js';
 import { createJpegBytes } from '../../fakes/imageBytes.js';
 import {
   createBackupBytes,
+  openContent,
   readDataFile,
   restoreContent,
   startDevice,
@@ -92,6 +94,26 @@ test('a bare data.json uses the photos on the device', async () => {
   const expectedState = readDeviceState(session.services);
   await restoreContent(session, readDataFile(await createBackupBytes(session)));
   expect(readDeviceState(session.services)).toEqual(expectedState);
+});
+
+test('a file without snippets leaves those of the device', async () => {
+  const session = await startDevice(createRandomDataset(1));
+  await restoreContent(session, { ...buildDataFile(), snippets: [] });
+  expect(readDeviceState(session.services).snippets).toHaveLength(2);
+});
+
+test('a restore waits for a running photo import', async () => {
+  const session = await startDevice();
+  let finishImport;
+  session.services.enqueuePhotoTask(() => new Promise((resolve) => (finishImport = resolve)));
+  const onProgress = jest.fn();
+  const restore = session.store.dispatch(
+    restoreSource(await openContent(session, buildArchive()), { onProgress }),
+  );
+  await new Promise(setImmediate);
+  expect(onProgress).not.toHaveBeenCalled();
+  finishImport();
+  expect((await restore).photoCount).toBe(1);
 });
 
 test('the settings of the device stay', async () => {
