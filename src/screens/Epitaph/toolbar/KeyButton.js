@@ -69,6 +69,6 @@ const useStyles = createStylesHook((colors) => ({
   accent: { backgroundColor: colors.selection },
   primary: { backgroundColor: colors.primary },
   glyph: { alignSelf: 'stretch', lineHeight: 32, textAlign: 'center' },
-  markGlyph: { fontSize: 28, lineHeight: 36 },
+  markGlyph: { fontSize: 25, lineHeight: 36 },
   caption: { fontSize: 11, lineHeight: 15, textAlign: 'center' },
 }));
