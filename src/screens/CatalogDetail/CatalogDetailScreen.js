@@ -22,6 +22,7 @@ export function CatalogDetailScreen({ navigation, route }) {
   const { catalogId } = route.params;
   const [view, setView] = useState('list');
   const [filter, setFilter] = useState(EMPTY_FILTER);
+  const [isDescending, setIsDescending] = useState(false);
   const { catalog, totalCounts, filterCounts, failedQuery } = useCatalogOverview(catalogId, filter);
   const isEmpty = totalCounts?.all === 0;
   // A filter that outlived the last monument would hide the next one.
@@ -51,7 +52,16 @@ export function CatalogDetailScreen({ navigation, route }) {
       return <EmptyState title="No monuments — tap Add" message={EMPTY_MESSAGES[view]} />;
 
     const props = { catalogId, filter, onChangeFilter: setFilter, onOpenMonument: openMonument };
-    if (view === 'list') return <ListView {...props} counts={filterCounts} />;
+    if (view === 'list') {
+      return (
+        <ListView
+          {...props}
+          counts={filterCounts}
+          isDescending={isDescending}
+          onToggleOrder={() => setIsDescending(!isDescending)}
+        />
+      );
+    }
     if (view === 'plan') return <PlanView {...props} onShowList={showList} />;
     if (!catalog || !totalCounts) return <LoadingState />;
     return <SummaryView catalog={catalog} counts={totalCounts} onShowList={showList} />;

@@ -6,6 +6,7 @@ import { Icon } from '../../components/Icon.js';
 import { PhotoThumbnail } from '../../components/PhotoThumbnail.js';
 import { Touchable } from '../../components/Touchable.js';
 import { formatPartialDate } from '../../dates/formatPartialDate.js';
+import { useIsTablet } from '../../hooks/useIsTablet.js';
 import { getConditionLabel } from '../../models/enums.js';
 import { spacing } from '../../theme/tokens.js';
 import { MatchExcerpt, useMatchExcerpt } from './MatchExcerpt.js';
@@ -13,13 +14,13 @@ import { MatchExcerpt, useMatchExcerpt } from './MatchExcerpt.js';
 const THUMBNAIL_SIZE = 56;
 const DIGIT_WIDTH = 10.5;
 const MAX_NUMBER_FONT_SCALE = 1.3;
-// In a narrower window, or with larger text, the badge goes below the name.
-const MIN_INLINE_BADGE_WIDTH = 360;
+// With less room beside the number, or with larger text, the badge goes below the name.
+const MIN_INLINE_BADGE_WIDTH = 335;
 
 function formatDetails({ deathDate, personCount, plotRef }, deathPrefix) {
   const details = [
     deathDate !== '' && `${deathPrefix} ${formatPartialDate(deathDate)}`,
-    personCount > 1 && `${personCount} persons`,
+    personCount > 1 && `${personCount}\u00A0persons`,
   ].filter(Boolean);
   return details.join(' · ') || plotRef;
 }
@@ -36,6 +37,7 @@ export const MonumentRow = memo(function MonumentRow({
   onPress,
 }) {
   const { width, fontScale } = useWindowDimensions();
+  const columnWidth = useIsTablet() ? width / 2 : width;
   const excerpt = useMatchExcerpt(monument, query);
   const { number, personName, condition } = monument;
   const name = personName || 'No name yet';
@@ -49,7 +51,7 @@ export const MonumentRow = memo(function MonumentRow({
   ];
   const numberWidth = digitCount * DIGIT_WIDTH * Math.min(fontScale, MAX_NUMBER_FONT_SCALE);
   const hasBadge = !relativePosition;
-  const isBadgeInline = width / fontScale >= MIN_INLINE_BADGE_WIDTH;
+  const isBadgeInline = (columnWidth - numberWidth) / fontScale >= MIN_INLINE_BADGE_WIDTH;
 
   return (
     <Touchable

@@ -161,6 +161,17 @@ test('the first rows do not wait for the counts', async () => {
   expect(getRowNumbers()).toEqual([1, 2, 3]);
 });
 
+test.each([
+  ['List', 'listMonumentRows'],
+  ['Plan', 'listMonumentPositions'],
+  ['Summary', 'countPersonsByDeathDecade'],
+])('the %s view shows that it is loading', async (view, queryName) => {
+  jest.spyOn(monumentQueries, queryName).mockReturnValue(new Promise(() => {}));
+  await openCatalog(MONUMENTS);
+  await press(view, 'radio');
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+});
+
 test('a failed read can be tried again', async () => {
   jest.spyOn(monumentQueries, 'listMonumentRows').mockRejectedValueOnce(new Error('I/O error'));
   await openCatalog(MONUMENTS);

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { LoadingState, QueryContent } from '../../../components/StateViews.js';
 import { isFilterActive } from '../../../search/monumentFilter.js';
 import { NoResults } from '../NoResults.js';
@@ -9,8 +8,15 @@ import { useMonumentRows } from './useMonumentRows.js';
 // A shorter list is quicker to scroll than to reverse.
 const MIN_REVERSIBLE_ROW_COUNT = 8;
 
-export function ListView({ catalogId, filter, counts, onChangeFilter, onOpenMonument }) {
-  const [isDescending, setIsDescending] = useState(false);
+export function ListView({
+  catalogId,
+  filter,
+  counts,
+  isDescending,
+  onToggleOrder,
+  onChangeFilter,
+  onOpenMonument,
+}) {
   const rowsQuery = useMonumentRows(catalogId, filter, isDescending);
 
   function renderPage(page) {
@@ -25,7 +31,7 @@ export function ListView({ catalogId, filter, counts, onChangeFilter, onOpenMonu
       <ListHeader
         resultCount={isFiltered ? counts?.[page.filter.category] : undefined}
         isDescending={isDescending}
-        onToggleOrder={() => setIsDescending(!isDescending)}
+        onToggleOrder={onToggleOrder}
       />
     );
     return (

@@ -20,13 +20,11 @@ const DECADE_TITLE_WIDTH = 48;
 
 export function ProgressCard({ counts, startedAt, onShowCategory }) {
   const { clock } = useServices();
-  const startText = (
-    <AppText variant="helper" color="textMuted">
-      {`Started ${formatDay(startedAt, clock.now())}`}
-    </AppText>
-  );
   return (
-    <Card title="Progress" icon="progress-check" accessory={startText}>
+    <Card title="Progress" icon="progress-check">
+      <AppText variant="helper" color="textMuted">
+        {`Catalog started ${formatDay(startedAt, clock.now())}`}
+      </AppText>
       {PROGRESS_STEPS.map(({ category, title, missingText }) => (
         <ProgressRow
           key={category}
