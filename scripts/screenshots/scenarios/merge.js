@@ -84,6 +84,22 @@ export const scenarios = {
     await capture('copy');
   },
 
+  async many({ page, dev, capture }) {
+    await dev.loadSampleCatalog('small', { monumentCount: 30 });
+    await dev.executeSql("UPDATE catalogs SET notes = 'Ключ у сторожа, дом 4'");
+    const file = await createSentFile(page);
+    await dev.executeSql("UPDATE catalogs SET notes = 'The key is with the caretaker'");
+    await dev.executeSql('UPDATE monuments SET number = number + 100');
+    await dev.executeSql('UPDATE monuments SET number = 131 - number');
+    await chooseFile(page, file);
+    await getButton(page, 'Review 31 differences').click();
+    await capture('start');
+    await page.getByRole('radio', { name: 'Keep both' }).click();
+    await page.getByRole('radio', { name: 'Theirs: No. 30' }).click();
+    await getButton(page, 'Next to choose').click();
+    await capture('next');
+  },
+
   async import({ page, dev, capture }) {
     await dev.loadSampleCatalog('medium', { monumentCount: 40 });
     for (const sql of THEIR_EDITS) await dev.executeSql(sql);

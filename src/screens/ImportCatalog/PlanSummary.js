@@ -39,7 +39,7 @@ export function PlanSummary({ plan }) {
         <Banner
           tone="success"
           title="Nothing to import"
-          message={`“${plan.localCatalog.name}” already has everything in this file.`}
+          message={`“${plan.localCatalog.name}” already has all of this work.`}
         />
       )}
       <CountRows rows={listRows(plan)} />

@@ -83,7 +83,11 @@ export function SendCatalogScreen({ navigation, route }) {
                 onChange={changeIncludesPhotos}
               />
             </ListCard>
-            <SendOutcome file={file} error={task.error} />
+            <SendOutcome
+              file={file}
+              error={task.error}
+              includesPhotos={includesPhotos && catalog.photoCount > 0}
+            />
             <Card title="On the other device" icon="tray-arrow-down">
               <AppText color="textMuted">
                 Tap the import arrow at the top of the catalogs list and choose this file. It is

@@ -4,12 +4,12 @@ import { ErrorBanner } from '../../components/ErrorBanner.js';
 import { FileResult } from '../../components/FileResult.js';
 import { formatByteSize, formatCount } from '../../models/formatQuantities.js';
 
-const ERROR_MESSAGES = {
-  STORAGE_FULL: ({ requiredBytes, availableBytes }) =>
-    requiredBytes > 0
-      ? `Not enough space: the file needs ${formatByteSize(requiredBytes)} and ${formatByteSize(availableBytes)} is free. Leave the photos out, or save a backup straight to a folder from “Settings and backup”: the other device can import this catalog from it.`
-      : 'Not enough space to create the file. Free some space and try again.',
-};
+function describeShortage({ requiredBytes, availableBytes }, includesPhotos) {
+  if (!includesPhotos || requiredBytes === undefined) {
+    return 'Not enough space to create the file. Free some space and try again.';
+  }
+  return `Not enough space: the file needs ${formatByteSize(requiredBytes)} and ${formatByteSize(availableBytes)} is free. Leave the photos out, or save a backup straight to a folder from “Settings and backup”: the other device can import this catalog from it.`;
+}
 
 function describeFile({ monumentCount, archivedPhotoCount, sizeBytes }) {
   return [
@@ -19,8 +19,11 @@ function describeFile({ monumentCount, archivedPhotoCount, sizeBytes }) {
   ].join(' · ');
 }
 
-export function SendOutcome({ file, error }) {
-  if (file === null) return <ErrorBanner error={error} messages={ERROR_MESSAGES} />;
+export function SendOutcome({ file, error, includesPhotos }) {
+  if (file === null) {
+    const messages = { STORAGE_FULL: (details) => describeShortage(details, includesPhotos) };
+    return <ErrorBanner error={error} messages={messages} />;
+  }
   const missingCount = file.missingPhotos.length;
   return (
     <>

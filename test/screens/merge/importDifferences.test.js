@@ -77,6 +77,16 @@ describe('choices', () => {
   });
 });
 
+test('a change after the comparison leads back to a new preview', async () => {
+  const { sqlite } = await launchInDifferences(LOCAL, INCOMING);
+  await press('Take all theirs');
+  sqlite.query("UPDATE monuments SET material = 'Slate' WHERE number = 2");
+  sqlite.query("UPDATE settings SET value = value + 1 WHERE key = 'dataVersion'");
+  await pressAndWait('Import');
+  expect(screen.getByText(/^Your records changed after the comparison/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Review 1 difference' })).toBeOnTheScreen();
+});
+
 describe('wording', () => {
   test('every field has a label', () => {
     const unlabelledFields = Object.values(MERGEABLE_FIELDS)

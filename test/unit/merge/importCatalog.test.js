@@ -2,7 +2,7 @@ import { countMonumentsStoredAfter } from '../../../src/database/datasetReposito
 import { importCatalog } from '../../../src/store/mergeThunks.js';
 import { monumentChanged } from '../../../src/store/monumentsSlice.js';
 import { openMonument } from '../../../src/store/monumentThunks.js';
-import { undoRestore } from '../../support/backupDriver.js';
+import { restoreContent, undoRestore } from '../../support/backupDriver.js';
 import { buildCatalog } from '../../support/builders.js';
 import { readDeviceState } from '../../support/deviceState.js';
 import {
@@ -140,6 +140,13 @@ describe('undo', () => {
       'theirs_1.jpg',
     ]);
   });
+});
+
+test('a sent file that is restored instead leaves the device with snippets', async () => {
+  await restoreContent(device, file);
+  expect(device.services.sqlite.query('SELECT DISTINCT builtIn FROM snippets')).toEqual([
+    { builtIn: 1 },
+  ]);
 });
 
 test('two monuments swap their numbers in one transaction', async () => {
