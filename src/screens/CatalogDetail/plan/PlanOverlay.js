@@ -6,7 +6,7 @@ import { getScaleBar, isInView, toScreenPoint } from '../../../plan/viewport.js'
 import { radii, spacing } from '../../../theme/tokens.js';
 import { createStylesHook } from '../../../theme/useTheme.js';
 
-const SELECTION_RADIUS = 12;
+const SELECTION_RADIUS = 10;
 const USER_RADIUS = 9;
 const MAX_FONT_SCALE = 1.3;
 
