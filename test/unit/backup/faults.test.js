@@ -20,6 +20,9 @@ import { readDeviceState } from '../../support/deviceState.js';
 import { createRandomDataset, storeDataset } from '../../support/randomDataset.js';
 import { startSettledSession, sweepFaults } from '../../support/sweepFaults.js';
 
+// Each test restores or restarts a few hundred times.
+jest.setTimeout(180_000);
+
 const DATASET = createRandomDataset(1, { monumentCount: 2 });
 const { monument: MONUMENT } = DATASET.records.find((record) => record.photos.length > 0);
 

@@ -13,6 +13,9 @@ import {
 import { readDeviceState } from '../../support/deviceState.js';
 import { createRandomDataset } from '../../support/randomDataset.js';
 
+// Each test restores or restarts a few hundred times.
+jest.setTimeout(180_000);
+
 // Every loop of a restore makes storage calls, and every buffer is read from the file or written
 // to one. So these two limits bound time and memory without a clock.
 const MAX_CALL_COUNT = 400;
