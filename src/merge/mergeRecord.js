@@ -30,6 +30,14 @@ function mergeMonument(local, incoming, resolveDifference) {
 
 /** Returns `matches`, which maps a local child to its incoming version, and the `unmatched` rest. */
 function matchChildren(localChildren, incomingChildren) {
+  // The usual case needs no hashing, which would be most of the time that a plan takes.
+  if (localChildren.every((child, index) => child.id === incomingChildren[index]?.id)) {
+    return {
+      matches: new Map(localChildren.map((child, index) => [child, incomingChildren[index]])),
+      unmatched: incomingChildren.slice(localChildren.length),
+    };
+  }
+
   const childrenByOrigin = new Map(localChildren.map((child) => [getOriginKey(child.id), child]));
   const matches = new Map();
   const unmatched = [];
