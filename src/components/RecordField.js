@@ -1,4 +1,4 @@
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import { flushEdits } from '../store/autosaveThunks.js';
 import { selectChild, selectMonumentField } from '../store/monumentSelectors.js';
 import { childChanged, monumentChanged } from '../store/monumentsSlice.js';
@@ -11,14 +11,16 @@ import { ValidatedField } from './ValidatedField.js';
  */
 export function useRecordField({ monumentId, collection, id, field }) {
   const dispatch = useDispatch();
-  const value = useSelector((state) =>
+  const store = useStore();
+  const selectValue = (state) =>
     collection
       ? selectChild(state, monumentId, collection, id)?.[field]
-      : selectMonumentField(state, monumentId, field),
-  );
+      : selectMonumentField(state, monumentId, field);
+  const value = useSelector(selectValue);
 
   function setValue(nextValue) {
-    if (nextValue === value) return;
+    // After an asynchronous validation, `value` can be out of date.
+    if (nextValue === selectValue(store.getState())) return;
     const changes = { [field]: nextValue };
     dispatch(
       collection

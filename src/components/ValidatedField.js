@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { useDelayedError } from '../hooks/useDelayedError.js';
 import { TextField } from './TextField.js';
 
 function formatValue(value) {
@@ -10,8 +11,8 @@ function formatValue(value) {
  * optional `validate(value)` resolves to a further error message or null.
  *
  * Valid text calls `onCommit(value, { isReset: false })` on every keystroke. Invalid text stays in
- * the field with its message and calls `onCommit(valueOnFocus, { isReset: true })`; otherwise a
- * latitude of 91 would leave its valid prefix 9 stored.
+ * the field and calls `onCommit(valueOnFocus, { isReset: true })`; otherwise a height of 1001 would
+ * leave its valid prefix 100 stored. Its message follows a pause in typing, or the blur.
  */
 export function ValidatedField({
   value,
@@ -27,6 +28,8 @@ export function ValidatedField({
   const [draft, setDraft] = useState(null);
   const valueOnFocusRef = useRef(value);
   const latestTextRef = useRef(null);
+  const isEditingRef = useRef(false);
+  const [error, showErrorNow] = useDelayedError(draft?.error, draft?.text);
 
   // A value that was set elsewhere replaces the draft.
   if (draft !== null && !draft.isValidating && draft.value !== value) setDraft(null);
@@ -39,8 +42,8 @@ export function ValidatedField({
   }
 
   async function handleChangeText(text) {
-    // The first keystroke after focus finds no draft.
-    if (draft === null) valueOnFocusRef.current = value;
+    if (draft === null || !isEditingRef.current) valueOnFocusRef.current = value;
+    isEditingRef.current = true;
     latestTextRef.current = text;
     const result = parse(text);
     if (result.error !== undefined || !validate) {
@@ -48,11 +51,13 @@ export function ValidatedField({
       return;
     }
     setDraft({ text, isValidating: true });
-    const error = await validate(result.value);
-    if (latestTextRef.current === text) commitResult(text, error ? { error } : result);
+    const message = await validate(result.value);
+    if (latestTextRef.current === text) commitResult(text, message ? { error: message } : result);
   }
 
   function handleBlur(event) {
+    isEditingRef.current = false;
+    showErrorNow();
     setDraft((current) => (current?.error || current?.isValidating ? current : null));
     onBlur?.(event);
   }
@@ -63,8 +68,8 @@ export function ValidatedField({
     <TextField
       {...fieldProps}
       value={draft?.text ?? storedText}
-      error={draft?.error}
-      helperText={draft?.error ? keptValueText : helperText}
+      error={error}
+      helperText={error ? keptValueText : helperText}
       onChangeText={handleChangeText}
       onBlur={handleBlur}
     />

@@ -3,6 +3,7 @@ import {
   advanceTime,
   getInput,
   killAndRelaunchApp,
+  pauseTyping,
   press,
   typeText,
 } from '../support/appDriver.js';
@@ -49,6 +50,7 @@ test('4. Denied location', async () => {
   await press('Enter manually');
   await typeText('Longitude', '24');
   await typeText('Latitude', '91', { intervalMs: SETTLE_DURATION_MS });
+  await pauseTyping();
 
   expect(screen.getByText('Latitude must be between −90 and 90')).toBeOnTheScreen();
   expect(queryPositions(services)).toEqual([
@@ -72,6 +74,7 @@ test('8. Duplicate number', async () => {
   const services = await launchInMonument([{ number: 3 }, { number: 5 }]);
 
   await typeText('Number', '5', { intervalMs: SETTLE_DURATION_MS });
+  await pauseTyping();
 
   expect(screen.getByText('Number already used')).toBeOnTheScreen();
   expect(queryMonuments(services, 'id, number')).toEqual([

@@ -3,6 +3,7 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { App } from '../../App.js';
+import { ERROR_DELAY_MS } from '../../src/hooks/useDelayedError.js';
 import { createFakeServices } from '../fakes/createFakeServices.js';
 
 export async function advanceTime(durationMs = 0) {
@@ -56,6 +57,11 @@ export async function typeText(label, text, { intervalMs = 0 } = {}) {
     fireEvent.changeText(getInput(label), text.slice(0, length));
     await advanceTime(intervalMs);
   }
+}
+
+/** Stops typing for long enough that a field shows its validation message. */
+export async function pauseTyping() {
+  await advanceTime(ERROR_DELAY_MS);
 }
 
 export async function blurInput(label) {

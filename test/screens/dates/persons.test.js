@@ -1,5 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { blurInput, getInput, press, setText, typeText } from '../../support/appDriver.js';
+import {
+  blurInput,
+  getInput,
+  pauseTyping,
+  press,
+  setText,
+  typeText,
+} from '../../support/appDriver.js';
 import { openMonument, readSavedPersons } from './personDriver.js';
 
 test('saves every field of an added person', async () => {
@@ -106,6 +113,7 @@ describe('a date typed one character at a time', () => {
     const services = await openMonument({ persons: [{ deathDate: '1890' }] });
 
     await typeText('Death date', text, { intervalMs: 200 });
+    await pauseTyping();
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     expect(await readSavedPersons(services)).toMatchObject([{ deathDate: '1890' }]);
@@ -134,4 +142,12 @@ test('overlapping partial dates get no warning', async () => {
   await openMonument({ persons: [{ birthDate: '1892-05-20', deathDate: '1892' }] });
 
   expect(screen.queryByText('Death is before birth')).toBeNull();
+});
+
+test('a date field shows how the typed text was read', async () => {
+  await openMonument();
+
+  await typeText('Death date', '14 listopada 1887');
+
+  expect(screen.getByText('Read as 14 November 1887')).toBeOnTheScreen();
 });

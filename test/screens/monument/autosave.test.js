@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, press, setAppState, setText } from '../../support/appDriver.js';
+import { advanceTime, pauseTyping, press, setAppState, setText } from '../../support/appDriver.js';
 import {
   launchInMonument,
   queryMonuments,
@@ -89,6 +89,7 @@ describe('after a failed write', () => {
     await setText('Number', '7');
     await press('Previous monument');
     await setText('Number', '7');
+    await pauseTyping();
     expect(screen.getByText('Number already used')).toBeOnTheScreen();
   });
 });

@@ -3,10 +3,31 @@ import { useDispatch } from 'react-redux';
 import { AppText } from '../../../components/AppText.js';
 import { FieldRow } from '../../../components/Field.js';
 import { SIGNED_KEYBOARD_TYPE, TextField } from '../../../components/TextField.js';
+import { useDelayedError } from '../../../hooks/useDelayedError.js';
 import { formatManualEntry, parseManualEntry } from '../../../location/parseManualEntry.js';
 import { flushEdits } from '../../../store/autosaveThunks.js';
 
 const AXIS_LABELS = { lat: 'Latitude', lon: 'Longitude' };
+
+function CoordinateField({ value, error, onBlur, ...fieldProps }) {
+  const [visibleError, showErrorNow] = useDelayedError(error, value);
+
+  function handleBlur() {
+    showErrorNow();
+    onBlur();
+  }
+
+  return (
+    <TextField
+      {...fieldProps}
+      value={value}
+      error={visibleError}
+      keyboardType={SIGNED_KEYBOARD_TYPE}
+      autoCapitalize="characters"
+      onBlur={handleBlur}
+    />
+  );
+}
 
 /**
  * The two coordinate fields. A complete position calls `onChange` on every keystroke. Anything else
@@ -39,13 +60,11 @@ export function ManualEntry({ position, onChange }) {
     <>
       <FieldRow>
         {Object.entries(AXIS_LABELS).map(([axis, label]) => (
-          <TextField
+          <CoordinateField
             key={axis}
             label={label}
             value={pairTexts && edit?.axis !== axis ? pairTexts[axis] : texts[axis]}
             error={entry.errors[axis]}
-            keyboardType={SIGNED_KEYBOARD_TYPE}
-            autoCapitalize="characters"
             onChangeText={(text) => handleChangeText(axis, text)}
             onBlur={handleBlur}
           />
