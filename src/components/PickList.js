@@ -12,6 +12,7 @@ import { Touchable } from './Touchable.js';
 
 // The native pickers pass values as strings, so options are identified by their index.
 function OptionPicker({ options, selectedIndex, onSelect, ...pickerProps }) {
+  const { colors } = useTheme();
   return (
     <Picker
       selectedValue={String(selectedIndex)}
@@ -19,22 +20,28 @@ function OptionPicker({ options, selectedIndex, onSelect, ...pickerProps }) {
       {...pickerProps}
     >
       {options.map((option, index) => (
-        <Picker.Item key={index} label={option.label} value={String(index)} />
+        <Picker.Item
+          key={index}
+          label={option.label}
+          value={String(index)}
+          color={colors.text}
+          // Android's dialog can keep the theme that the app was started in.
+          style={{ backgroundColor: colors.surface }}
+        />
       ))}
     </Picker>
   );
 }
 
 // Android opens its own dialog from an invisible picker that covers the control.
-function DialogPickList({ label, style, children, ...pickerProps }) {
+function DialogPickList({ label, selectedLabel, style, children, ...pickerProps }) {
   return (
     <View>
       <View aria-hidden style={style}>
         {children}
       </View>
       <OptionPicker
-        aria-label={label}
-        accessibilityLabel={label}
+        accessibilityLabel={`${label}, ${selectedLabel}`}
         prompt={label}
         style={styles.overlay}
         {...pickerProps}
@@ -43,29 +50,39 @@ function DialogPickList({ label, style, children, ...pickerProps }) {
   );
 }
 
-// iOS draws an inline wheel, 216 points high, so it goes in a sheet.
-function WheelPickList({ label, style, children, ...pickerProps }) {
-  const { colors } = useTheme();
+// iOS draws an inline wheel, 216 points high, so it goes in a sheet. The choice applies on closing,
+// because a wheel that stops on another option on the way would overwrite a typed value.
+function WheelPickList({
+  label,
+  selectedLabel,
+  options,
+  selectedIndex,
+  onSelect,
+  style,
+  children,
+}) {
   const [isOpen, setIsOpen] = useState(false);
+  const [wheelIndex, setWheelIndex] = useState(selectedIndex);
   const closeSheet = () => setIsOpen(false);
 
   function openSheet() {
     Keyboard.dismiss();
+    setWheelIndex(selectedIndex);
     setIsOpen(true);
   }
 
   return (
     <>
-      <Touchable
-        label={label}
-        aria-valuetext={pickerProps.options[pickerProps.selectedIndex].label}
-        onPress={openSheet}
-        style={style}
-      >
+      <Touchable label={label} aria-valuetext={selectedLabel} onPress={openSheet} style={style}>
         {children}
       </Touchable>
-      <Sheet isVisible={isOpen} title={label} onClose={closeSheet}>
-        <OptionPicker itemStyle={{ color: colors.text }} {...pickerProps} />
+      <Sheet
+        isVisible={isOpen}
+        title={label}
+        onClose={closeSheet}
+        onClosed={() => onSelect(wheelIndex)}
+      >
+        <OptionPicker options={options} selectedIndex={wheelIndex} onSelect={setWheelIndex} />
         <Button title="Done" variant="primary" onPress={closeSheet} />
       </Sheet>
     </>
@@ -86,6 +103,7 @@ export function PickList({ options, value, onChange, ...props }) {
     <PlatformPickList
       options={options}
       selectedIndex={selectedIndex}
+      selectedLabel={options[selectedIndex].label}
       onSelect={(index) => index !== selectedIndex && onChange(options[index].value)}
       {...props}
     />
@@ -115,7 +133,8 @@ export function PickListField({ label, options, value, onChange, helperText, chi
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+  // TalkBack skips a view whose opacity is 0.
+  overlay: { position: 'absolute', width: '100%', height: '100%', opacity: 0.01 },
   box: { paddingHorizontal: spacing.md, gap: spacing.xs },
   value: { flex: 1, flexDirection: 'row' },
 });

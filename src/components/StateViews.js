@@ -38,7 +38,7 @@ export function LoadingState({ label = 'Loading' }) {
   const { colors } = useTheme();
   return (
     <View style={styles.container}>
-      <ActivityIndicator aria-label={label} size="large" color={colors.accent} />
+      <ActivityIndicator accessible accessibilityLabel={label} size="large" color={colors.accent} />
     </View>
   );
 }

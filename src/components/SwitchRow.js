@@ -9,8 +9,9 @@ export function SwitchRow({ title, subtitle, value, onChange, isDisabled = false
       title={title}
       subtitle={subtitle}
       trailing={
+        // Switch does not translate aria-label to its native prop.
         <Switch
-          aria-label={title}
+          accessibilityLabel={title}
           value={value}
           onValueChange={onChange}
           disabled={isDisabled}

@@ -1,11 +1,14 @@
-import { act, screen } from '@testing-library/react-native';
+import { Picker } from '@react-native-picker/picker';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import {
   advanceTime,
   blurInput,
   getInput,
   launchApp,
+  pauseTyping,
   pickOption,
+  press,
   setText,
   typeText,
 } from '../../support/appDriver.js';
@@ -29,6 +32,14 @@ describe('number', () => {
     const services = await launchInMonument([{ number: 3 }, { number: 51 }]);
     await typeText('Number', '51', { intervalMs: SETTLE_DURATION_MS });
     expect(queryMonuments(services, 'number')).toEqual([{ number: 3 }, { number: 51 }]);
+  });
+
+  test('a duplicate restores a number whose check ended after the blur', async () => {
+    const services = await launchInMonument([{ number: 3 }, { number: 5 }]);
+    fireEvent.changeText(getInput('Number'), '7');
+    await blurInput('Number');
+    await typeText('Number', '5', { intervalMs: SETTLE_DURATION_MS });
+    expect(queryMonuments(services, 'number')).toEqual([{ number: 5 }, { number: 7 }]);
   });
 
   test('may repeat one from another catalog', async () => {
@@ -64,6 +75,7 @@ test.each([
 test('a height over the limit is refused and the stored one stays', async () => {
   const services = await launchInMonument([{ heightCm: 90 }]);
   await typeText('Height', '1001', { intervalMs: SETTLE_DURATION_MS });
+  await pauseTyping();
   expect(screen.getByText('Must be 1000 cm or less')).toBeOnTheScreen();
   expect(queryMonuments(services, 'heightCm')).toEqual([{ heightCm: 90 }]);
 });
@@ -73,6 +85,23 @@ test('a material from the pick list fills the field', async () => {
   await pickOption('Choose material', 'limestone');
   expect(getInput('Material')).toHaveDisplayValue('limestone');
 });
+
+if (Platform.OS === 'ios') {
+  test('turning the wheel away and back keeps a typed material', async () => {
+    await launchInMonument([{ material: 'black gabbro' }]);
+    await press('Choose material');
+    for (const index of ['1', '0']) {
+      fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', index);
+    }
+    await press('Done');
+    expect(getInput('Material')).toHaveDisplayValue('black gabbro');
+  });
+} else {
+  test('TalkBack reaches a pick list and reads its value', async () => {
+    await launchInMonument([{ condition: 'damaged' }]);
+    expect(screen.getByLabelText('Condition, Damaged')).toBeVisible();
+  });
+}
 
 test.each([
   [null, 'Damaged', 'damaged'],

@@ -41,7 +41,7 @@ export function QueuedPhotoTile() {
   const { colors } = useTheme();
   return (
     <View style={[styles.tile, styles.queuedTile]}>
-      <ActivityIndicator aria-label="Saving photo" color={colors.accent} />
+      <ActivityIndicator accessible accessibilityLabel="Saving photo" color={colors.accent} />
     </View>
   );
 }
