@@ -1,7 +1,9 @@
 import { HeaderHeightContext } from '@react-navigation/elements';
+import { useIsFocused } from '@react-navigation/native';
 import { useContext } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard.js';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible.js';
 import { layout, spacing } from '../theme/tokens.js';
 import { createStylesHook } from '../theme/useTheme.js';
@@ -9,19 +11,21 @@ import { PhotoFailureBanner } from './PhotoFailureBanner.js';
 import { SaveErrorBanner } from './SaveStatus.js';
 
 /**
- * The frame of every screen of the navigator: safe areas and keyboard avoidance. `footer` stays at the bottom,
- * above the keyboard, and pads itself with `useBottomInset`, as `BottomBar` does.
+ * The frame of every screen of the navigator: safe areas and keyboard avoidance. `footer` stays at
+ * the bottom, above the keyboard, and pads itself with `useBottomInset`, as `BottomBar` does.
  */
 export function Screen({ footer, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const headerHeight = useContext(HeaderHeightContext) ?? 0;
+  const guardProps = useDoubleTapGuard(useIsFocused());
   return (
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={headerHeight}
       style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
+      {...guardProps}
     >
       <SaveErrorBanner />
       <PhotoFailureBanner />

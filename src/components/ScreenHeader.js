@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Children, useLayoutEffect } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { touchTargets } from '../theme/tokens.js';
 import { AppText } from './AppText.js';
 
@@ -11,8 +12,10 @@ const HEADER_MARGINS = 32;
 
 function HeaderTitle({ title, subtitle, isLarge, actionCount }) {
   const { width } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const headerWidth = width - insets.left - insets.right;
   // The native header does not constrain a custom title. One button is the back button.
-  const maxWidth = width - HEADER_MARGINS - (actionCount + 1) * touchTargets.minimum;
+  const maxWidth = headerWidth - HEADER_MARGINS - (actionCount + 1) * touchTargets.minimum;
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: HEADER_MAX_FONT_SCALE };
   return (
     <View style={[styles.title, { maxWidth }]}>

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard.js';
 import { radii, spacing } from '../theme/tokens.js';
 import { createStylesHook } from '../theme/useTheme.js';
 import { AppText } from './AppText.js';
@@ -18,6 +19,7 @@ const SHEET_MAX_WIDTH = 560;
 export function Sheet({ isVisible, title, onClose, onClosed, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const guardProps = useDoubleTapGuard(isVisible);
 
   // Android's Modal has no onDismiss.
   const notifyClosed = useEffectEvent(() => onClosed?.());
@@ -36,7 +38,7 @@ export function Sheet({ isVisible, title, onClose, onClosed, children }) {
       onRequestClose={onClose}
       onDismiss={onClosed}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop} {...guardProps}>
         <Pressable
           role="button"
           aria-label="Close"

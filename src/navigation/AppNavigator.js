@@ -32,12 +32,18 @@ function createNavigationTheme({ isDark, colors }) {
 
 function getScreenOptions({ navigation, route }) {
   if (route.name === ROUTES.catalogs) return { title: '' };
+
+  // A second tap can be queued behind the first, and would close the screen below as well.
+  function goBackOnce() {
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
   return {
     title: '',
     // From iOS 26 a swipe anywhere goes back, which would take over panning a photo or the plan.
     fullScreenGestureEnabled: false,
     headerBackVisible: false,
-    headerLeft: () => <IconButton icon="arrow-left" label="Back" onPress={navigation.goBack} />,
+    headerLeft: () => <IconButton icon="arrow-left" label="Back" onPress={goBackOnce} />,
   };
 }
 
