@@ -11,7 +11,7 @@ export function useWarmLocation() {
 
   useFocusEffect(
     useCallback(() => {
-      const receiver = keepReceiverWarm(services);
+      const receiver = keepReceiverWarm(services, services.fixCache.setFix);
       const unsubscribe = store.subscribe(receiver.reportActivity);
       return () => {
         unsubscribe();

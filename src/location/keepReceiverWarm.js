@@ -5,10 +5,10 @@ const IDLE_TIMEOUT_MS = 5 * 60 * 1000;
 
 /**
  * Keeps the GPS receiver tracking, because an offline cold start can take minutes. It rests in the
- * background and IDLE_TIMEOUT_MS after the last `reportActivity()`.
+ * background and IDLE_TIMEOUT_MS after the last `reportActivity()`. `onFix` receives its fixes.
  */
-export function keepReceiverWarm(services) {
-  const watch = createForegroundWatch(services, { onFix: () => {}, onForeground: reportActivity });
+export function keepReceiverWarm(services, onFix) {
+  const watch = createForegroundWatch(services, { onFix, onForeground: reportActivity });
   let idleTimerId = null;
 
   function reportActivity() {

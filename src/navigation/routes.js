@@ -3,7 +3,7 @@ export const ROUTES = {
   catalogs: 'Catalogs',
   catalogForm: 'CatalogForm', // { catalogId? }
   catalogDetail: 'CatalogDetail', // { catalogId }
-  monument: 'Monument', // { monumentId, filter?, addedAt?, suggestions? }
+  monument: 'Monument', // { monumentId, filter?, addedAt?, suggestions?, previousMonument? }
   photoViewer: 'PhotoViewer', // { monumentId, photoId }
   epitaph: 'Epitaph', // { monumentId }
   dateConverter: 'DateConverter', // { monumentId, personId }

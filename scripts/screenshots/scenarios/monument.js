@@ -56,6 +56,14 @@ export const scenarios = {
     await capture('capturing', { height: 1200 });
   },
 
+  async nextWithoutPosition(context) {
+    const { page } = context;
+    await addMonument(context, 'noFix');
+    await page.getByText('Stay at the stone · 13 s').waitFor();
+    await pressButton(page, 'Add next');
+    await page.getByText('Monument 13 has no position').waitFor();
+  },
+
   async invalid(context) {
     const { page, capture } = context;
     await addMonument(context, 'denied');
@@ -63,6 +71,7 @@ export const scenarios = {
     await pressButton(page, 'Enter manually');
     await page.getByLabel('Latitude').fill('91');
     await page.getByLabel('Number').fill('5');
+    await page.getByText('Number already used').waitFor();
     await capture('fields', { height: 1200 });
   },
 

@@ -10,6 +10,7 @@ import { getAdjacentMonumentIds } from '../../database/monumentQueries.js';
 import { useAddMonument } from '../../hooks/useAddMonument.js';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery.js';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible.js';
+import { getPosition } from '../../location/positions.js';
 import { advancePlotRef } from '../../models/advancePlotRef.js';
 import { ROUTES } from '../../navigation/routes.js';
 import { selectMonumentField, selectRecord } from '../../store/monumentSelectors.js';
@@ -31,7 +32,7 @@ function useAdjacentIds(monumentId, filter) {
 /** "Add next" between the arrows. It leaves the room above an open keyboard to the form. */
 export function MonumentBar({ monumentId }) {
   const navigation = useNavigation();
-  const { filter } = useRoute().params;
+  const { filter, addedAt } = useRoute().params;
   const store = useStore();
   const addition = useAddMonument();
   const { previousId, nextId } = useAdjacentIds(monumentId, filter);
@@ -40,10 +41,13 @@ export function MonumentBar({ monumentId }) {
   function addNextMonument() {
     const record = selectRecord(store.getState(), monumentId);
     if (!record) return;
-    const { catalogId, plotRef, material, shape } = record.monument;
+    const { id, catalogId, number, plotRef, material, shape } = record.monument;
+    // The user may be far from a monument that was opened from the list.
+    const previousMonument =
+      addedAt === undefined ? null : { id, number, position: getPosition(record.monument) };
     addition.run(catalogId, {
       fields: { plotRef: advancePlotRef(plotRef) },
-      params: { filter, suggestions: { material, shape } },
+      params: { filter, previousMonument, suggestions: { material, shape } },
     });
   }
 

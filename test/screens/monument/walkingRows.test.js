@@ -40,6 +40,50 @@ test('three stones get a position and a photo in two taps each', async () => {
   ]);
 });
 
+test('a stone gets a position when the camera opens before its first fix', async () => {
+  const services = await launchInCatalog();
+  await emitFix(services, { lat: 50.00001 });
+  await advanceTime(900);
+  await press('Add monument');
+  await press('Take photo');
+  expect(queryMonuments(services, 'lat')).toEqual([{ lat: 50.00001 }]);
+});
+
+describe('moving on during a capture', () => {
+  async function addTwoMonuments(fix) {
+    const services = await launchInCatalog();
+    await press('Add monument');
+    if (fix) await emitFix(services, fix);
+    await advanceTime(3000);
+    await press('Add next');
+    return services;
+  }
+
+  test.each([
+    [null, 'Monument 1 has no position'],
+    [{ accuracyM: 45 }, 'Monument 1 has low accuracy (45 m)'],
+  ])('after the fix %j says "%s"', async (fix, expectedTitle) => {
+    await addTwoMonuments(fix);
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  });
+
+  test('after a good fix says nothing', async () => {
+    await addTwoMonuments({ accuracyM: 4 });
+    expect(screen.queryByText(/^Monument 1 has/)).toBeNull();
+  });
+
+  test("does not give the next stone the previous stone's fix", async () => {
+    const services = await addTwoMonuments({ lat: 50.1 });
+    expect(queryMonuments(services, 'lat')).toEqual([{ lat: 50.1 }, { lat: null }]);
+  });
+
+  test('offers to open the stone without a position', async () => {
+    await addTwoMonuments(null);
+    await press('Open it');
+    expect(screen.getByRole('heading', { name: 'Monument 1' })).toBeOnTheScreen();
+  });
+});
+
 describe('"Add next"', () => {
   test('advances the plot', async () => {
     await launchInMonument([SANDSTONE_STELE]);

@@ -6,7 +6,7 @@ const advanceMinutes = (minuteCount = 0) => jest.advanceTimersByTimeAsync(minute
 async function startReceiver(permission = 'granted') {
   const services = createFakeServices();
   services.location.setPermission(permission);
-  const receiver = keepReceiverWarm(services);
+  const receiver = keepReceiverWarm(services, () => {});
   await advanceMinutes();
   return { ...services, receiver };
 }

@@ -1,11 +1,13 @@
+import { createFixCache } from '../../../src/location/createFixCache.js';
 import { startCapture } from '../../../src/location/startCapture.js';
 import { createFakeServices } from '../../fakes/createFakeServices.js';
 
 const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 
-async function runCapture(services = createFakeServices()) {
+async function runCapture(services = createFakeServices(), initialFix = null) {
   const capture = { ...services, fixes: [], status: null };
   capture.cancel = startCapture(services, {
+    initialFix,
     isPaused: () => false,
     onFix: (fix) => capture.fixes.push(fix),
     onChange: ({ status }) => (capture.status = status),
@@ -34,6 +36,38 @@ test.each([
   const { location, fixes } = await runCapture();
   location.emitFix({ timestamp: Date.now() - ageMs });
   expect(fixes).toHaveLength(fixCount);
+});
+
+test.each([
+  ['advance are live', 1000, 1],
+  ['repeat are cached', 0, 0],
+])('on a clock that is a minute ahead, timestamps that %s', async (_, stepMs, fixCount) => {
+  const { location, fixes } = await runCapture();
+  const timestamp = Date.now() - 60_000;
+  location.emitFix({ timestamp });
+  await advanceTime(2000);
+  location.emitFix({ timestamp: timestamp + stepMs });
+  expect(fixes).toHaveLength(fixCount);
+});
+
+describe('an initial fix', () => {
+  test.each([
+    [6, [4, 6]],
+    [20, [4]],
+  ])('of 4 m, then a fix of %i m, reports %j', async (accuracyM, expectedAccuracies) => {
+    const initialFix = { accuracyM: 4, timestamp: Date.now() - 1000 };
+    const { location, fixes } = await runCapture(createFakeServices(), initialFix);
+    location.emitFix({ accuracyM });
+    expect(fixes.map((fix) => fix.accuracyM)).toEqual(expectedAccuracies);
+  });
+
+  test.each([0, 60_000])('that was cached 3 s ago and %i ms ahead is ignored', async (leadMs) => {
+    const services = createFakeServices();
+    const fixCache = createFixCache(services.clock);
+    fixCache.setFix({ accuracyM: 4, timestamp: Date.now() + leadMs });
+    await advanceTime(3000);
+    expect((await runCapture(services, fixCache.getFix())).fixes).toEqual([]);
+  });
 });
 
 test.each([

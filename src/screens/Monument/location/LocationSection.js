@@ -12,6 +12,7 @@ import { CaptureNotice } from './CaptureNotice.js';
 import { ManualEntry } from './ManualEntry.js';
 import { OutlierNotice } from './OutlierNotice.js';
 import { AccuracyBadge, CaptureProgress, PositionSummary } from './PositionSummary.js';
+import { PreviousPositionNotice } from './PreviousPositionNotice.js';
 import { useCapture } from './useCapture.js';
 
 export function LocationSection({ monumentId }) {
@@ -26,6 +27,7 @@ export function LocationSection({ monumentId }) {
   const [earlierPosition, setEarlierPosition] = useState(null);
   const hasPosition = position.lat !== null;
   const isSearching = capture.status === 'searching';
+  const canLocate = isSearching || capture.status === 'finished';
   const canRestore =
     earlierPosition !== null && !isEnteringManually && !shallowEqual(earlierPosition, position);
 
@@ -63,6 +65,7 @@ export function LocationSection({ monumentId }) {
 
   return (
     <Card title="Location" icon="crosshairs-gps" accessory={<AccuracyBadge position={position} />}>
+      {canLocate && <PreviousPositionNotice />}
       {isEnteringManually ? (
         <ManualEntry position={position} onChange={setPosition} />
       ) : (

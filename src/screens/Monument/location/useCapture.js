@@ -21,6 +21,7 @@ export function useCapture(monumentId, isAutomatic) {
   const start = useCallback(() => {
     cancelRef.current?.();
     cancelRef.current = startCapture(services, {
+      initialFix: services.fixCache.getFix(),
       isPaused: () => selectIsCameraOpen(store.getState()),
       onChange: setState,
       onFix(fix) {
