@@ -27,6 +27,14 @@ export function selectUnsavedRecords(state) {
   );
 }
 
+/** Tells whether an unsaved edit gives `number` to a monument of the catalog other than `id`. */
+export function selectIsNumberPending(state, { id, catalogId, number }) {
+  return selectUnsavedRecords(state).some(
+    ({ monument }) =>
+      monument.id !== id && monument.catalogId === catalogId && monument.number === number,
+  );
+}
+
 /** Returns 'saved', 'saving' or 'failed'. */
 export function selectSaveStatus(state) {
   if (selectUnsavedRecords(state).length === 0) return 'saved';

@@ -10,7 +10,12 @@ import { MONUMENT_DEFAULTS } from '../models/entities.js';
 import { createEmptyRecord } from '../models/monumentRecord.js';
 import { overwriteRecords, requireSavedEdits } from './autosaveThunks.js';
 import { dataChanged } from './changesSlice.js';
-import { selectLoadedRecords, selectRecord, selectUnsavedRecords } from './monumentSelectors.js';
+import {
+  selectIsNumberPending,
+  selectLoadedRecords,
+  selectRecord,
+  selectUnsavedRecords,
+} from './monumentSelectors.js';
 import { monumentOpened, recordLoaded, recordsUnloaded } from './monumentsSlice.js';
 
 /**
@@ -45,16 +50,14 @@ export const openMonument =
     });
   };
 
-/** Stores a monument with the next number and `fields`, and returns its id. */
-export const createMonument =
-  (catalogId, fields = {}) =>
-  async (dispatch, getState, { database, clock, ids }) => {
-    // A pending edit may hold the highest number.
-    await dispatch(requireSavedEdits());
-    const createdAt = new Date(clock.now()).toISOString();
-    const record = await database.write(async (connection) => {
+/** Resolves to null when an edit that arrived meanwhile has taken the next number. */
+const insertMonument =
+  (catalogId, fields) =>
+  (dispatch, getState, { database, clock, ids }) =>
+    database.write(async (connection) => {
       await assertMonumentCapacity(connection, catalogId, 1);
-      const newRecord = createEmptyRecord({
+      const createdAt = new Date(clock.now()).toISOString();
+      const record = createEmptyRecord({
         ...MONUMENT_DEFAULTS,
         id: ids.createId(),
         catalogId,
@@ -64,13 +67,21 @@ export const createMonument =
         updatedAt: createdAt,
         ...fields,
       });
-      await saveRecordChanges(connection, {
-        record: newRecord,
-        storedRecord: newRecord,
-        updatedAt: createdAt,
-      });
-      return newRecord;
+      if (selectIsNumberPending(getState(), record.monument)) return null;
+      await saveRecordChanges(connection, { record, storedRecord: record, updatedAt: createdAt });
+      return record;
     });
+
+/** Stores a monument with the next number and `fields`, and returns its id. */
+export const createMonument =
+  (catalogId, fields = {}) =>
+  async (dispatch) => {
+    let record = null;
+    while (record === null) {
+      // A pending edit may hold the highest number.
+      await dispatch(requireSavedEdits());
+      record = await dispatch(insertMonument(catalogId, fields));
+    }
     dispatch(monumentOpened(record.monument.id));
     dispatch(recordLoaded(record));
     dispatch(dataChanged());

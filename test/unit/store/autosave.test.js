@@ -8,7 +8,7 @@ import {
   childDeleted,
   monumentChanged,
 } from '../../../src/store/monumentsSlice.js';
-import { openMonument, removeMonument } from '../../../src/store/monumentThunks.js';
+import { createMonument, openMonument, removeMonument } from '../../../src/store/monumentThunks.js';
 import { startSession } from '../../../src/store/startSession.js';
 import { buildRecord, createSeededServices } from '../../support/builders.js';
 
@@ -133,4 +133,18 @@ test.each([
 ])('%s', (_, actions, expectedCount) => {
   actions.forEach(dispatch);
   expect(selectChangeCount(session.store.getState())).toBe(expectedCount);
+});
+
+test('a new monument skips a number that is edited while it waits for the database', async () => {
+  const slowRead = session.services.database.read(async () => {
+    await jest.advanceTimersByTimeAsync(100);
+    dispatch(monumentChanged({ monumentId, changes: { number: 3 } }));
+  });
+  await Promise.all([slowRead, dispatch(createMonument('catalog-1'))]);
+  await dispatch(flushEdits());
+  expect(sqlite.query('SELECT number FROM monuments ORDER BY number')).toEqual([
+    { number: 2 },
+    { number: 3 },
+    { number: 4 },
+  ]);
 });
