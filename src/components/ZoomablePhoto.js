@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useServices } from '../hooks/useServices.js';
@@ -36,10 +36,16 @@ function UnavailablePhoto({ title, message }) {
 
 function PhotoImage({ uri, width, height, fillsWidth, onSwipe }) {
   const [hasFailed, setHasFailed] = useState(false);
+  const [viewportSize, setViewportSize] = useState(null);
   const zoom = useMemo(
     () => createZoomController({ width, height }, (step) => onSwipe?.(step), { fillsWidth }),
     [width, height, fillsWidth, onSwipe],
   );
+
+  // A new controller gets no layout event of its own.
+  useEffect(() => {
+    if (viewportSize) zoom.setViewportSize(viewportSize);
+  }, [zoom, viewportSize]);
 
   if (hasFailed) {
     return <UnavailablePhoto title="This photo cannot be shown" message="Its file is damaged." />;
@@ -53,7 +59,7 @@ function PhotoImage({ uri, width, height, fillsWidth, onSwipe }) {
         accessibilityActions={[{ name: 'activate', label: 'Zoom in or out' }]}
         onAccessibilityAction={() => zoom.toggleZoom()}
         collapsable={false}
-        onLayout={zoom.handleLayout}
+        onLayout={(event) => setViewportSize(event.nativeEvent.layout)}
         style={StyleSheet.absoluteFill}
       >
         <Animated.Image

@@ -8,7 +8,7 @@ const SWIPE_MIN_DISTANCE = 64;
 
 /**
  * Returns the `gesture` of a zoomable photo, the `animatedStyle` that follows it without a render,
- * `toggleZoom(point)` and `handleLayout(event)`. `onSwipe(step)` reports a sideways drag of the
+ * `toggleZoom(point)` and `setViewportSize(size)`. `onSwipe(step)` reports a sideways drag of the
  * unzoomed photo: 1 to the left and -1 to the right. With `fillsWidth`, the photo is as wide as
  * its viewport until the user zooms.
  */
@@ -37,8 +37,8 @@ export function createZoomController(photoSize, onSwipe, { fillsWidth = false } 
     setTransform(isZoomed ? IDENTITY_TRANSFORM : zoomAtPoint(transform, DOUBLE_TAP_SCALE, point));
   }
 
-  function handleLayout(event) {
-    viewportSize = event.nativeEvent.layout;
+  function setViewportSize(size) {
+    viewportSize = size;
     const fillScale =
       (viewportSize.width * photoSize.height) / (viewportSize.height * photoSize.width);
     const shouldFill = fillsWidth && !hasUserZoomed && Number.isFinite(fillScale);
@@ -85,6 +85,6 @@ export function createZoomController(photoSize, onSwipe, { fillsWidth = false } 
       transform: [...animatedOffset.getTranslateTransform(), { scale: animatedScale }],
     },
     toggleZoom,
-    handleLayout,
+    setViewportSize,
   };
 }

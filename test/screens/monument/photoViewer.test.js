@@ -45,6 +45,18 @@ test('a double tap zooms in', async () => {
   expect(transform).toContainEqual({ scale: 3 });
 });
 
+test('zoom keeps its viewport after the photos are reordered', async () => {
+  await openViewer(2);
+  const layout = { width: 300, height: 400 };
+  fireEvent(screen.getByLabelText('Photo of the monument'), 'layout', { nativeEvent: { layout } });
+  await press('Photo options');
+  await press('Move right');
+  // The gesture is at the top left corner.
+  await fireGesture('photo-double-tap');
+  const { transform } = StyleSheet.flatten(screen.getByTestId('zoomable-photo').props.style);
+  expect(transform).toContainEqual({ translateX: 300 });
+});
+
 test('dragging a zoomed photo does not leave it', async () => {
   await openViewer(2);
   await fireGesture('photo-double-tap');
