@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
 import { AppError } from '../models/AppError.js';
 import { yieldToInterface } from '../storage/createYielder.js';
 import { createReadError, createWriteError } from './fileErrors.js';
@@ -16,13 +16,11 @@ function getProperty(path, name) {
   return file.exists ? (file[name] ?? null) : null;
 }
 
+// Directory.list() creates a native object for each of tens of thousands of photos. info() returns
+// plain names; it would include subdirectories, but the directories that the app lists have none.
 function list(path) {
   const directory = new Directory(getUri(path));
-  if (!directory.exists) return [];
-  return directory
-    .list()
-    .filter((entry) => entry instanceof File)
-    .map((file) => file.name);
+  return directory.exists ? directory.info().files : [];
 }
 
 function remove(path) {

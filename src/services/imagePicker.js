@@ -25,13 +25,23 @@ function getErrorCode(error) {
   return isStorageFull(error) ? 'STORAGE_FULL' : 'PICKER_FAILED';
 }
 
+let pendingLaunchCount = 0;
+
 async function launchPicker(launch, options) {
+  const isOtherLaunchPending = pendingLaunchCount > 0;
+  pendingLaunchCount += 1;
   try {
     const result = await launch({ ...PICKER_OPTIONS, ...options });
-    return result.canceled ? [] : result.assets.map(toAsset);
+    if (!result.canceled) return result.assets.map(toAsset);
   } catch (cause) {
     throw new AppError(getErrorCode(cause), `The image picker failed: ${cause.message}`, { cause });
+  } finally {
+    pendingLaunchCount -= 1;
   }
+  // Android reports a launch as cancelled while another is pending: one that is still copying its
+  // photos, or one whose activity was destroyed, which stays pending until the process ends.
+  if (isOtherLaunchPending) throw new AppError('PICKER_BUSY', 'another launch is pending');
+  return [];
 }
 
 /** After a low-memory kill there is no pending result, but the camera has written its file. */

@@ -8,7 +8,9 @@ const DATABASE_PATH = `SQLite/${DATABASE_NAME}`;
 
 export const sqlite = {
   async open() {
-    const database = await openDatabaseAsync(DATABASE_NAME);
+    // When Android recreates the activity, the previous session may still be closing. By default
+    // both would share one native connection, which closes when either object is garbage collected.
+    const database = await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true });
     return {
       exec: (sql) => database.execAsync(sql),
       run: (sql, params = []) => database.runAsync(sql, params),

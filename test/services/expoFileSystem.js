@@ -3,8 +3,18 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 export const PICKED_CONTENT_URI = 'content://documents/tree/primary%3ADocuments';
 
+// The mock's Directory.info() returns percent-encoded names; Android and iOS return plain ones.
+function decodeListedNames() {
+  const { info } = Directory.prototype;
+  jest.spyOn(Directory.prototype, 'info').mockImplementation(function getDecodedInfo() {
+    const result = info.call(this);
+    return { ...result, files: result.files.map(decodeURIComponent) };
+  });
+}
+
 export function resetFileSystem() {
   jest.restoreAllMocks();
+  decodeListedNames();
   for (const directory of [Paths.document, Paths.cache, new Directory(PICKED_CONTENT_URI)]) {
     directory.create({ overwrite: true, intermediates: true });
   }

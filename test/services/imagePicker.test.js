@@ -46,6 +46,16 @@ describe('takePhoto', () => {
     });
   });
 
+  test('tells a launch that another one blocks from a cancellation', async () => {
+    let closeGallery;
+    launchImageLibraryAsync.mockReturnValueOnce(new Promise((resolve) => (closeGallery = resolve)));
+    launchCameraAsync.mockResolvedValue(CANCELED);
+    const picking = imagePicker.pickPhotos();
+    await expect(imagePicker.takePhoto()).rejects.toEqual(withCode('PICKER_BUSY'));
+    closeGallery(CANCELED);
+    await picking;
+  });
+
   test('asks for the original bytes of an image', async () => {
     launchCameraAsync.mockResolvedValue(RESULT);
     await imagePicker.takePhoto();

@@ -19,6 +19,11 @@ test.each([
   expect(database[libraryMethod].mock.calls).toEqual([expectedArgs]);
 });
 
+test('opens a connection that no earlier session shares', async () => {
+  await sqlite.open();
+  expect(openDatabaseAsync).toHaveBeenLastCalledWith('lapidarium.db', { useNewConnection: true });
+});
+
 test("keeps the library's error message, which is all that tells errors apart", async () => {
   const runAsync = jest
     .fn()

@@ -13,10 +13,7 @@ import { selectQueuedPhotoCount } from '../../../store/photoImportsSlice.js';
 import { pickPhotos, takePhoto } from '../../../store/photoImportThunks.js';
 import { PhotoStrip } from './PhotoStrip.js';
 
-const ERROR_MESSAGES = {
-  STORAGE_FULL: PHOTO_NOT_SAVED_MESSAGE,
-  PICKER_FAILED: 'No photo came back from the camera or gallery. Try again.',
-};
+const ERROR_MESSAGES = { STORAGE_FULL: PHOTO_NOT_SAVED_MESSAGE };
 
 function PickerError({ error }) {
   const { system } = useServices();
