@@ -28,7 +28,11 @@ function joinClauses(operator, clauses) {
 }
 
 function createPatternClause(column, patterns) {
-  const clauses = patterns.map((pattern) => createClause(`${column} GLOB ?`, `*${pattern}*`));
+  const clauses = patterns.map((pattern) =>
+    pattern.includes('?')
+      ? createClause(`${column} GLOB ?`, `*${pattern}*`)
+      : createClause(`instr(${column}, ?)`, pattern),
+  );
   return joinClauses('OR', clauses);
 }
 
@@ -37,10 +41,12 @@ function createSearchClause({ number, phrasePatterns, wordPatterns, signature })
     bits === 0 ? [] : createClause(`${SIGNATURE_COLUMNS[index]} & ? = ?`, bits, bits),
   );
   const nameClauses = wordPatterns.map((patterns) => createPatternClause('indexedNames', patterns));
-  const textClause = joinClauses('OR', [
-    joinClauses('AND', nameClauses),
-    createPatternClause('indexedText', phrasePatterns),
-  ]);
+  const phraseClause = createPatternClause('indexedText', phrasePatterns);
+  // indexedText includes the names, so only their order needs a second comparison.
+  const textClause =
+    wordPatterns.length === 1
+      ? phraseClause
+      : joinClauses('OR', [phraseClause, joinClauses('AND', nameClauses)]);
   // The signature comes first: it is in the index, and the text is not.
   const matchClause = joinClauses('AND', [...signatureClauses, textClause]);
   if (number === null) return matchClause;

@@ -1,6 +1,6 @@
 import { normalizeText } from '../models/normalizeText.js';
 
-// SQLite binds at most 32,766 parameters, and the widest table has 32 columns.
+// SQLite binds at most 32,766 parameters, which allows a table 163 columns.
 const ROWS_PER_STATEMENT = 200;
 
 export function createPlaceholders(count) {

@@ -4,8 +4,12 @@ import { createDatabase } from './createDatabase.js';
 import { SCHEMA_V1 } from './schema.js';
 import { snippetTable } from './tables.js';
 
-const CONNECTION_PRAGMAS =
-  'PRAGMA foreign_keys = ON; PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL;';
+// The page cache of 32,000 KiB holds the search text of a 10,000-monument catalog.
+const CONNECTION_PRAGMAS = `
+  PRAGMA foreign_keys = ON;
+  PRAGMA busy_timeout = 5000;
+  PRAGMA journal_mode = WAL;
+  PRAGMA cache_size = -32000;`;
 
 // MIGRATIONS[n] upgrades user_version n to n + 1.
 const MIGRATIONS = [

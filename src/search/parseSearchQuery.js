@@ -17,7 +17,7 @@ export function parseSearchQuery(searchText) {
   return {
     number: parseMonumentNumber(searchText).value ?? null,
     phrasePatterns: createPhrasePatterns(words),
-    wordPatterns: [...new Set(words)].map((word) => createPhrasePatterns([word])),
+    wordPatterns: words.map((word) => createPhrasePatterns([word])),
     signature: createSignature(words.map((word) => [word])),
   };
 }

@@ -29,7 +29,8 @@ export function countEncodedCharacters(indexedText) {
 export function createPhrasePatterns(words) {
   const phrase = joinWithMarkers(words);
   const ending = ENDS_WITH_DIGIT.test(phrase) ? ' ' : '';
-  const patterns = [` ${phrase.replace(MARKERS_NOT_BETWEEN_DIGITS, '?')}${ending}`];
-  if (STARTS_WITH_TWO_LETTERS.test(words[0])) patterns.push(`${phrase}${ending}`);
-  return patterns;
+  const wordStartPattern = ` ${phrase.replace(MARKERS_NOT_BETWEEN_DIGITS, '?')}${ending}`;
+  if (!STARTS_WITH_TWO_LETTERS.test(words[0])) return [wordStartPattern];
+  // The literal pattern comes first: it is cheaper and finds most matches.
+  return [`${phrase}${ending}`, wordStartPattern];
 }
