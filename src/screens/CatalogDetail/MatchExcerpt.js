@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { Text, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
+import { LINE_TEXT_STYLES } from '../../components/LineNumber.js';
 import { parseSearchedText } from '../../database/monumentQueries.js';
 import { addDirectionMark, getLineDirection } from '../../epitaph/direction.js';
 import { describeMatch } from '../../search/describeMatch.js';
@@ -23,7 +24,7 @@ export function MatchExcerpt({ excerpt: { source, before, match, after } }) {
       <AppText variant="helper" color="textMuted" style={styles.source}>
         {source}
       </AppText>
-      <Text numberOfLines={2} style={[styles.line, styles[direction]]}>
+      <Text numberOfLines={2} style={[styles.line, LINE_TEXT_STYLES[direction]]}>
         {addDirectionMark(before, direction)}
         <Text style={styles.match}>{match}</Text>
         {after}
@@ -36,8 +37,6 @@ const useStyles = createStylesHook((colors) => ({
   excerpt: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
   source: { maxWidth: '40%' },
   // The system font, as for every transcription.
-  line: { flex: 1, fontSize: 16, lineHeight: 26, color: colors.text, direction: 'ltr' },
-  ltr: { textAlign: 'left', writingDirection: 'ltr' },
-  rtl: { textAlign: 'right', writingDirection: 'rtl' },
+  line: { flex: 1, fontSize: 16, lineHeight: 26, color: colors.text },
   match: { fontWeight: '700', color: colors.accent, backgroundColor: colors.selection },
 }));
