@@ -1,11 +1,11 @@
 import { View } from 'react-native';
+import { KeyButton } from '../../components/KeyButton.js';
 import { useBottomInset } from '../../components/Screen.js';
 import { GERESH, LETTER_VALUES } from '../../dates/hebrewNumerals.js';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible.js';
 import { useServices } from '../../hooks/useServices.js';
 import { layout, spacing, touchTargets } from '../../theme/tokens.js';
 import { createStylesHook } from '../../theme/useTheme.js';
-import { KeyButton } from '../Epitaph/toolbar/KeyButton.js';
 
 const LETTERS = Object.keys(LETTER_VALUES);
 const [UNITS, TENS, HUNDREDS] = [LETTERS.slice(0, 9), LETTERS.slice(9, 18), LETTERS.slice(18)];

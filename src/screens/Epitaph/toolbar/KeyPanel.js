@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
+import { KeyButton } from '../../../components/KeyButton.js';
 import { spacing } from '../../../theme/tokens.js';
-import { KeyButton } from './KeyButton.js';
 
 /** Named keys, as a grid or, with `isStrip`, as one row. `onOpenHelp` adds a help key. */
 export function KeyPanel({ keys, isStrip, onKey, onOpenHelp }) {

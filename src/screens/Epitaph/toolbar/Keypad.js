@@ -1,5 +1,6 @@
 import { memo, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KeyButton } from '../../../components/KeyButton.js';
 import {
   BACKSPACE_KEY,
   ENTER_KEY,
@@ -7,7 +8,6 @@ import {
   HEBREW_LETTER_ROWS,
   SPACE_KEY,
 } from '../../../epitaph/toolbarKeys.js';
-import { KeyButton } from './KeyButton.js';
 
 const REPEAT_INTERVAL_MS = 90;
 

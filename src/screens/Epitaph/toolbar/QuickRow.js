@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
+import { KEY_TEXT_PROPS, KeyButton } from '../../../components/KeyButton.js';
 import { createCompletionIndex, findCompletions } from '../../../epitaph/completion.js';
 import { getBuffer } from '../../../epitaph/editorState.js';
 import { isBeforeClosingBracket } from '../../../epitaph/markEditing.js';
 import { GERESH_KEYS, QUICK_KEYS } from '../../../epitaph/toolbarKeys.js';
 import { spacing } from '../../../theme/tokens.js';
 import { useEditorSelector } from '../editorStore.js';
-import { KEY_TEXT_PROPS, KeyButton } from './KeyButton.js';
 
 function QuickKey({ definition, buffer, onKey }) {
   const isClosing =

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { FlatList, ScrollView, View } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
+import { KEY_MARGIN, KEY_TEXT_PROPS, KeyButton } from '../../../components/KeyButton.js';
 import { Touchable } from '../../../components/Touchable.js';
 import { createSnippetKey } from '../../../epitaph/completion.js';
 import { groupSnippets } from '../../../epitaph/snippetLists.js';
 import { ROUTES } from '../../../navigation/routes.js';
 import { spacing } from '../../../theme/tokens.js';
 import { createStylesHook } from '../../../theme/useTheme.js';
-import { KEY_MARGIN, KEY_TEXT_PROPS, KeyButton } from './KeyButton.js';
 
 const GROUP_HEIGHT = 44;
 const ROW_HEIGHT = 55;

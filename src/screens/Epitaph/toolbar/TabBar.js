@@ -1,10 +1,10 @@
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
 import { IconButton } from '../../../components/IconButton.js';
+import { KEY_TEXT_PROPS } from '../../../components/KeyButton.js';
 import { Touchable } from '../../../components/Touchable.js';
 import { spacing } from '../../../theme/tokens.js';
 import { createStylesHook } from '../../../theme/useTheme.js';
-import { KEY_TEXT_PROPS } from './KeyButton.js';
 
 export const LETTERS_TAB = 'Letters';
 export const SNIPPETS_TAB = 'Abbreviations';

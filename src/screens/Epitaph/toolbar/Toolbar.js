@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KEY_MARGIN } from '../../../components/KeyButton.js';
 import { useBottomInset } from '../../../components/Screen.js';
 import { moveCursor, pressKey, requestFocus } from '../../../epitaph/editorState.js';
 import { listScriptSnippets } from '../../../epitaph/snippetLists.js';
@@ -10,7 +11,6 @@ import { useServices } from '../../../hooks/useServices.js';
 import { layout } from '../../../theme/tokens.js';
 import { createStylesHook } from '../../../theme/useTheme.js';
 import { useEditor } from '../editorStore.js';
-import { KEY_MARGIN } from './KeyButton.js';
 import { KeyPanel } from './KeyPanel.js';
 import { BottomKeyRow, LetterKeys } from './Keypad.js';
 import { QuickRow } from './QuickRow.js';

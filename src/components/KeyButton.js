@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText.js';
-import { Icon } from '../../../components/Icon.js';
-import { Touchable } from '../../../components/Touchable.js';
-import { DOTTED_CIRCLE } from '../../../epitaph/toolbarKeys.js';
-import { radii } from '../../../theme/tokens.js';
-import { createStylesHook } from '../../../theme/useTheme.js';
+import { DOTTED_CIRCLE } from '../epitaph/toolbarKeys.js';
+import { radii } from '../theme/tokens.js';
+import { createStylesHook } from '../theme/useTheme.js';
+import { AppText } from './AppText.js';
+import { Icon } from './Icon.js';
+import { Touchable } from './Touchable.js';
 
 // Keys have a fixed height, like those of the system keyboard, so their text cannot grow freely.
 export const KEY_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
