@@ -8,10 +8,10 @@ const AXES = {
 };
 
 const HEMISPHERES = {
-  n: { axis: 'lat', sign: 1, words: /north|(с|пн)\.? ?ш\.?/g },
-  s: { axis: 'lat', sign: -1, words: /south|(ю|пд)\.? ?ш\.?/g },
-  e: { axis: 'lon', sign: 1, words: /east|(в|сх)\.? ?д\.?/g },
-  w: { axis: 'lon', sign: -1, words: /west|(зх|з)\.? ?д\.?/g },
+  n: { axis: 'lat', sign: 1, words: /north|nord|צפון|(с(?!х)|пн)(\.? ?ш)?\.?/g },
+  s: { axis: 'lat', sign: -1, words: /south|süd|דרום|(ю|пд)(\.? ?ш)?\.?/g },
+  e: { axis: 'lon', sign: 1, words: /east|ost|מזרח|(в|сх)(\.? ?д)?\.?/g },
+  w: { axis: 'lon', sign: -1, words: /west|מערב|(зх|з)(\.? ?д)?\.?/g },
 };
 
 const DECIMAL = String.raw`\d+(?:[.,]\d*)?`;
@@ -26,8 +26,13 @@ const SIGNED_ANGLE = /^([nsew]?) ?([+-]?) ?([^a-z]+?) ?([nsew]?)$/;
 const PAIR_LABELS = /^lat(?:itude)?[:= ]*(.+?)(?:long?(?:itude)?|lng)[:= ]*/;
 // A comma without a space is usually a decimal comma, so it is the last separator tried.
 const PAIR_SEPARATORS = [/ ?[;/] ?| ?, /g, / /g, /,/g];
-// "49 50" is degrees and minutes or a pair; "49, 50" is a decimal or a pair.
-const AMBIGUOUS_NUMBERS = /^[+-]?\d+(?: \d+(?:[.,]\d+)?|, \d+)$/;
+// "49 50" is degrees and minutes or a pair.
+const AMBIGUOUS_NUMBERS = /^[+-]?\d+ \d+(?:[.,]\d+)?$/;
+// "49, 50" and "49. 50" are a decimal or a pair. Keyboards add such a space by themselves.
+const SPACED_DECIMAL = /^[nsew+-]? ?\d+(?:[.,] | [.,] ?)\d+ ?°? ?[nsew]?$/;
+// In "49.8 - 24.0" the dash is a separator or a sign.
+const SPACED_DASH = /[^,;/] - /;
+const LETTER_O = /(?<![a-z])o(?![a-z])/;
 
 /**
  * Returns `{ value }` in decimal degrees (null for empty text) or `{ error }`, the user's message.
@@ -66,7 +71,12 @@ function readAngles(input) {
   if (input.length > MAX_INPUT_LENGTH) return { error: 'Too long for a coordinate' };
 
   const ambiguity = { error: 'This can be read in two ways. Use a decimal point, as in 49.8397.' };
-  if (AMBIGUOUS_NUMBERS.test(input)) return ambiguity;
+  if (AMBIGUOUS_NUMBERS.test(input) || SPACED_DECIMAL.test(input)) return ambiguity;
+  if (SPACED_DASH.test(input)) {
+    return { error: 'The dash could be a minus sign. Put a comma between the two numbers.' };
+  }
+  if (LETTER_O.test(input))
+    return { error: '“O” is east in German and west in French. Use E or W.' };
 
   const angle = readAngle(input);
   if (angle) return { angles: [angle] };

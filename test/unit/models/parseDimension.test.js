@@ -18,6 +18,12 @@ test.each([
   [',5', 0.5],
   ['12,500', 12.5],
   ['1 000', 1000],
+  ['5\'6"', 167.64],
+  ['5 ft 6 in', 167.64],
+  ['12 1/2"', 31.75],
+  ['12½', 12.5],
+  ['1 m 5 cm', 105],
+  ['12 dm', 120],
 ])('reads %j as %j cm', (text, value) => {
   expect(parseDimension(text)).toEqual({ value });
 });
@@ -34,6 +40,9 @@ test.each([
   ['1e2', 'Enter one number, such as 12.5'],
   ['12 kg', 'Unknown unit “kg”. Use cm, mm or m.'],
   ['1'.repeat(41), 'Too long for a measurement'],
+  ['1.200', '“1.200” could mean 1.2 or 1200'],
+  ['1 m 5', 'Enter one number, such as 12.5'],
+  ['120 60/15', 'Enter one number, such as 12.5'],
 ])('names the cause for %j', (text, error) => {
   expect(parseDimension(text)).toEqual({ error });
 });
