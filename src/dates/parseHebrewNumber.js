@@ -9,7 +9,10 @@ import { sumLetters } from './hebrewNumerals.js';
 
 const MAX_INPUT_LENGTH = 60;
 const IGNORED_CHARACTERS = /[\p{M}\p{P}\s]/gu;
-const THOUSANDS_LETTER = /^[דה](?:'[א-ת]|[קרשת])/;
+const THOUSANDS_LETTER = /^[דה](?:' ?[א-ת]|[^א-ת]*[קרשת])/;
+// "In the year" and "by the short count" surround a year and are no part of its sum.
+const WORDS_AROUND_YEAR = /^ב?שנת | ל["'.]?פ["'.]?ק['.]?$/g;
+const ABBREVIATED_THOUSANDS = /^([דה])"א /;
 
 /**
  * Reads digits or Hebrew letters. Returns `{ value, terms }` or `{ error }`, the user's message.
@@ -31,7 +34,10 @@ export function parseHebrewNumber(text) {
 
 /** Returns `{ value }`, a year with its thousands (null for empty text), or `{ error }`. */
 export function parseHebrewYear(text, currentYear) {
-  const { value, error } = parseHebrewNumber(text);
+  const numeral = normalizeTypedValue(text)
+    .replace(WORDS_AROUND_YEAR, '')
+    .replace(ABBREVIATED_THOUSANDS, "$1'");
+  const { value, error } = parseHebrewNumber(numeral);
   if (error) return { error };
   if (value === null) return { value };
 

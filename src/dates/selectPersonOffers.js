@@ -33,11 +33,25 @@ export function selectPersonOffers(person, epitaphSuggestions, options) {
   return { ownOffers: ownOffers.filter(isOpen), otherOffers: otherOffers.filter(isOpen) };
 }
 
+/**
+ * Returns the "as written" text to store with `offer`. The epitaph's words replace an earlier
+ * conversion or another date, but not the recorder's own words, which nothing could bring back.
+ */
+export function selectOriginalText(person, { suggestion, fields, isTyped }) {
+  const typedText = person[fields.original];
+  const isOwnWording =
+    typedText.trim() !== '' &&
+    !person[fields.isComputed] &&
+    findSuggestions([typedText]).length === 0;
+  return isTyped || isOwnWording ? typedText : suggestion.source.text;
+}
+
 function createTypedOffer(person, fields, options) {
   const [suggestion] = findSuggestions([person[fields.original]], options);
   // A day and month alone say nothing about a date that is already entered.
-  if (!suggestion || (suggestion.hebrewDate.year === null && person[fields.date] !== ''))
+  if (!suggestion || (suggestion.hebrewDate.year === null && person[fields.date] !== '')) {
     return null;
+  }
   return { key: fields.original, suggestion, fields, isTyped: true };
 }
 

@@ -12,9 +12,10 @@ export const MONTH_SPELLINGS = {
   Shevat: 'שבט, shevat, shvat, shebat, schwat, schewat, schebat, szwat, шват, швата',
   Adar: 'אדר, אד׳, adar, адар, адара',
   AdarI: `אדר ראשון, אדר ראשן, אדר ראשו׳, אדר ראש׳, אדר רא׳, אדר ר׳, אדראשון, אדר״א, ואדר א׳, אד״ר א׳, אד״א, א״ר, adar i,
-    adar aleph, adar alef, adar rishon, адар i, адара i`,
+    adar aleph, adar alef, adar rishon, adar a, адар i, адара i, адар алеф, адара алеф`,
   AdarII: `אדר שני, ואדר, ואדר שני, ואדר ב׳, אדר״ש, אדר״ב, אד״ש, אד״ב, א״ש, adar ii, adar bet,
-    adar beit, adar beis, adar sheni, veadar, weadar, адар ii, адара ii`,
+    adar beit, adar beis, adar sheni, veadar, weadar, adar b, adar szeni, адар ii, адара ii,
+    адар бет, адара бет`,
   // ש׳ abbreviates both שני and שנת.
   LastAdar: 'אדר ש׳',
   Nisan: 'ניסן, נסן, ניס׳, nisan, nissan, нисан, нисана',
@@ -34,7 +35,7 @@ export const MONTH_SPELLINGS = {
 export const FESTIVALS = [
   { month: 'Tishri', day: 1, dayCount: 2, names: 'ר״ה, ראש השנה, rosh hashanah, rosh hashana', eveNames: 'ער״ה' },
   { month: 'Tishri', day: 3, sabbathShift: 1, names: 'צום גדליה, צום גדלי׳, צום גדליהו, צ״ג' },
-  { month: 'Tishri', day: 10, eveNames: 'עי״כ, עיו״כ, עיה״כ, עיוה״כ, עיו״כפ',
+  { month: 'Tishri', day: 10, eveNames: 'עי״כ, עיו״כ, עיה״כ, עיוה״כ, עיו״כפ, עיוהכ״פ',
     names: 'כפור, כיפור, כפורים, כיפורים, י״כ, יו״כ, יה״כ, יוה״כ, יוהכ״פ, יוכ״פ, yom kippur' },
   { month: 'Tishri', day: 15, dayCount: 9, intermediateDays: { day: 17, dayCount: 5 },
     names: 'סוכות, סכות, סוכת, סוכו׳, סכו׳, sukkot', intermediateNames: 'חהמ״ס, חוהמ״ס, חה״ס', eveNames: 'ע״ס' },
@@ -65,7 +66,7 @@ export const NUMBER_SPELLINGS = {
   4: 'ארבעה, ארבע, ארבעת, רביעי, דל״ת, דלי״ת', 5: 'חמשה, חמישה, חמש, חמשת, חמישי, חמשי',
   6: 'ששה, שישה, שש, ששי, שישי, וי״ו, וא״ו', 7: 'שבעה, שבע, שביעי, זי״ן', 8: 'שמונה, שמנה, שמיני, חי״ת',
   9: 'תשעה, תשע, תשיעי, טי״ת', 10: 'עשרה, עשר, עשירי, עשור, יו״ד', 11: 'עשתי עשר',
-  12: 'שנים עשר', 15: 'ו״ט', 17: 'טו״ב', 18: 'ח״י', 20: 'עשרים, כ״ף', 27: 'ז״ך', 30: 'שלשים, שלושים, למ״ד', 40: 'ארבעים',
+  12: 'שנים עשר', 15: 'ו״ט', 17: 'טו״ב', 18: 'ח״י', 20: 'עשרים, כ״ף', 27: 'ז״ך', 30: 'שלשים, שלושים, למ״ד', 33: 'lag', 40: 'ארבעים',
   50: 'חמשים, חמישים', 60: 'ששים, שישים, סמ״ך', 70: 'שבעים, עי״ן', 80: 'שמונים, שמנים',
   90: 'תשעים, צדי״ק', 100: 'מאה, קו״ף', 200: 'מאתים, מאתיים, רי״ש', 300: 'שי״ן', 400: 'תי״ו',
 };

@@ -39,6 +39,7 @@ function belongsToPerson(event, person, nextEvent) {
 
 /** A stone may give the day in one verse and the year in another. */
 function isFragmentOf(first, second) {
+  if (second.mention.followsSpouse) return false;
   const [firstYear, secondYear] = [first.hebrewDate.year, second.hebrewDate.year];
   const isIncomplete = first.days.length === 0 || second.days.length === 0;
   return isIncomplete && (firstYear === null || secondYear === null || firstYear === secondYear);

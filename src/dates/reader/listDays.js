@@ -60,11 +60,13 @@ function listDaysInYear({ day, month, newMoon, festival, weekday }, year) {
     if (!occasion.mayBeWeekday || weekday) return days;
 
     // יום ב׳ ר״ח is Monday if the new moon falls on one, and else its second day.
+    // Without יום, ב׳ ר״ח can be either.
     const daysOnWeekday = listOccasionDays(
       { ...occasion, ordinal: undefined },
       firstOfMonth,
     ).filter((dayNumber) => getWeekday(dayNumber) === occasion.ordinal);
     if (festival) return [...new Set([...days, ...daysOnWeekday])];
+    if (!occasion.followsDayWord) return [...new Set([...daysOnWeekday, ...days])];
     return daysOnWeekday.length > 0 ? daysOnWeekday : days;
   });
 }

@@ -6,7 +6,7 @@ export const PHRASES = [
     `נפטר, נפטרה, נפטרת, נפטרו, ניפטר, ניפטרה, נפט׳, נפ׳, נ׳, נו״נ, ניפט׳, מת, מתה, וימת, ותמת, נאסף, נאספה,
      ויאסף, ותאסף, גוע, גועה, ויגוע, ותגוע, נלב״ע, נסתלק, נסתלקה, נהרג, נהרגה, נרצח, נרצחה, נספה,
      נספתה, שבק חיים, שבקה חיים, שבקת חיים, לעולמו, לעולמה, לעולמ׳, ה״ל, הל״ע, יצאה נשמתו,
-     יצאה נשמתה, פטירתו, פטירתה, געשטארבן, געשטארבען, gest, gestorben, died, ум, умер, умерла, zm`,
+     יצאה נשמתה, פטירתו, פטירתה, געשטארבן, געשטארבען, געשט׳, gest, gestorben, died, ум, умер, умерла, zm`,
   ],
   [
     { type: 'event', eventType: 'burial' },
@@ -15,7 +15,7 @@ export const PHRASES = [
   ],
   [
     { type: 'event', eventType: 'birth' },
-    `נולד, נולדה, נולדת, נול׳, נלד, נלדה, לידתו, לידתה, געבוירן, געבוירען, geb, geboren, born, род, родился,
+    `נולד, נולדה, נולדת, נול׳, נלד, נלדה, לידתו, לידתה, געבוירן, געבוירען, געב׳, geb, geboren, born, род, родился,
      родилась, ur`,
   ],
   [{ type: 'event', eventType: 'erection' }, 'הוקמה, הוקם, הוצבה, נתחדשה, חודשה'],
@@ -26,7 +26,7 @@ export const PHRASES = [
 
   [{ type: 'prefix', flags: { followsDayWord: true } }, 'יום, יו׳'],
   [{ type: 'prefix', flags: { followsDayWord: true, isNight: true } }, 'ליל, לילה, אור, נגהי'],
-  [{ type: 'prefix', flags: { isEve: true } }, 'ערב, erev'],
+  [{ type: 'prefix', flags: { isEve: true } }, 'ערב, erev, eve'],
   [{ type: 'prefix', flags: { isEnd: true } }, 'מוצאי, מוצא׳, מוצ׳'],
   [{ type: 'prefix', flags: { isGenitive: true } }, 'של'],
   [{ type: 'prefix', flags: { isLastDay: true } }, 'אחרון, אחרו׳, זאת'],
@@ -42,7 +42,7 @@ export const PHRASES = [
   ],
   [
     { type: 'prefix', flags: {} },
-    'ימים, ימי׳, ימ׳, חג, קדש, קודש, יו״ט, בש״ט, בשם טוב, בש׳ טוב, בש׳ טו׳, בשם טו׳, הנ״ל, הנזכר, בו ביום, בו ביו׳, of, on, the, am, den',
+    'ימים, ימי׳, ימ׳, חג, קדש, קודש, יו״ט, בש״ט, בשם טוב, בש׳ טוב, בש׳ טו׳, בשם טו׳, הנ״ל, הנזכר, בו ביום, בו ביו׳, דעם, of, on, the, day, am, den, го, go',
   ],
 
   [
@@ -50,8 +50,10 @@ export const PHRASES = [
     'ר״ח, ראש חדש, ראש חד׳, ראש חודש, ראש ח׳, ר׳ חדש, ר׳ חודש, rosh chodesh, rosh hodesh',
   ],
   [{ type: 'newMoon', isEve: true }, 'ער״ח'],
+  [{ type: 'newMoon', ordinal: 1 }, 'אדר״ח'],
+  [{ type: 'newMoon', ordinal: 2 }, 'בדר״ח'],
   [{ type: 'sameMonth' }, 'בו'],
-  [{ type: 'nextDay' }, 'מחרתו, מחרת, מחר, שלאחריו'],
+  [{ type: 'nextDay' }, 'מחרתו, מחרת, ממחרת, מחר, שלאחריו'],
 
   [
     { type: 'era' },

@@ -4,6 +4,27 @@ import { readDayNumber, readNumber } from './readNumber.js';
 
 const ADAR_BY_ORDINAL = { 1: 'AdarI', 2: 'AdarII' };
 const DAYS_PER_WEEK = 7;
+// ט׳ באב and ט״ו בשבט have an eve and an end, as festivals do. Before other dates ערב is "evening".
+const HOLIDAY_DAYS_BY_MONTH = { Av: 9, Shevat: 15 };
+const LAG_BAOMER = 33;
+const BEFORE_OR_AFTER = /^ש?(?:ל?אחרי?|לפני|קודמ)$/;
+
+/** Returns -1 for "the eve of" the day that `token` starts, 1 for "the end of" it, and else 0. */
+function getDayOffset({ isEve, isEnd }) {
+  if (isEve) return -1;
+  return isEnd ? 1 : 0;
+}
+
+/** "Three days before Passover" is not read, because the festival is not the date. */
+function isReferencePoint(tokens, index) {
+  return index > 0 && BEFORE_OR_AFTER.test(tokens[index - 1].word.key);
+}
+
+/** "Died on the morrow of Purim" is the day after it, but "buried on the morrow, Purim" is not. */
+function isMorrowOfFestival(tokens, index) {
+  const [event, previous] = [tokens[index - 2], tokens[index - 1]];
+  return previous?.type === 'nextDay' && (!event || event.eventType === 'death');
+}
 
 // Abbreviations such as ת״ב and ש״ע are numerals too.
 function isYear(tokens, index) {
@@ -22,7 +43,11 @@ export function readDayAndMonth(tokens, index) {
   const month = readMonth(tokens, monthIndex, Boolean(number));
   if (!month) return null;
   if (number) {
-    return { length: number.length + month.length, fields: { day: number.value, ...month.fields } };
+    const isHoliday =
+      HOLIDAY_DAYS_BY_MONTH[month.fields.month] === number.value &&
+      tokens[monthIndex].prefix === 'ב';
+    const day = number.value + (isHoliday ? getDayOffset(tokens[index]) : 0);
+    return { length: number.length + month.length, fields: { day, ...month.fields } };
   }
 
   const next = tokens[index + month.length];
@@ -47,18 +72,24 @@ export function readNewMoon(tokens, index) {
   const number = readNumber(tokens, index);
   const token = tokens[index + (number?.length ?? 0)];
   if (token?.type !== 'newMoon' || isYear(tokens, index)) return null;
+  if (isReferencePoint(tokens, index) || (number && token.ordinal)) return null;
 
   // 30 is the day of the previous month, so it means the first day of the new moon.
-  const ordinal = number?.value === 30 ? 1 : number?.value;
+  const ordinal = number?.value === 30 ? 1 : (number?.value ?? token.ordinal);
   if (number && (token.isEve || ordinal > 2)) return null;
 
   const length = (number?.length ?? 0) + 1;
   const month = readMonth(tokens, index + length, true);
   const mayBeWeekday = Boolean(number) && number.value <= 2 && !token.isGenitive;
-  return {
-    length: length + (month?.length ?? 0),
-    fields: { newMoon: { ordinal, mayBeWeekday, isEve: token.isEve, month: month?.fields.month } },
+  const { followsDayWord } = tokens[index];
+  const newMoon = {
+    ordinal,
+    mayBeWeekday,
+    followsDayWord,
+    isEve: token.isEve,
+    month: month?.fields.month,
   };
+  return { length: length + (month?.length ?? 0), fields: { newMoon } };
 }
 
 /** ערב פסח, ב׳ דחנוכה, א׳ דחוה״מ סוכות, ל״ג בעומר. */
@@ -67,14 +98,17 @@ export function readFestival(tokens, index) {
   const length = (number?.length ?? 0) + 1;
   const token = tokens[index + length - 1];
   if (token?.type !== 'festival' || isYear(tokens, index)) return null;
+  if (isReferencePoint(tokens, index)) return null;
   // י״כ before a month is a misspelled day, not the Day of Atonement.
   if (token.word.hasGershayim && tokens[index + length]?.type === 'month') return null;
 
-  const { festival, isEve, isEnd, isDayAfter, isLastDay, isIntermediate, isGenitive } = token;
+  const { festival, isEve, isEnd, isLastDay, isIntermediate, isGenitive } = token;
+  const isDayAfter = token.isDayAfter || (!number && isMorrowOfFestival(tokens, index));
   const namesOneDay = isEve || isEnd || isDayAfter || isLastDay || !festival.dayCount;
   if (number && (namesOneDay || number.value > festival.dayCount)) return null;
 
-  const ordinal = number?.value;
+  const ordinal =
+    number?.value === LAG_BAOMER ? LAG_BAOMER + getDayOffset(tokens[index]) : number?.value;
   const mayBeWeekday = ordinal <= DAYS_PER_WEEK && !isGenitive && tokens[index].followsDayWord;
   const qualifiers = { isEve, isEnd, isDayAfter, isLastDay, isIntermediate };
   return { length, fields: { festival: { ...festival, ...qualifiers, ordinal, mayBeWeekday } } };

@@ -8,6 +8,9 @@ import {
 import { readYear } from './readYear.js';
 
 const DATE_FIELDS = ['day', 'month', 'newMoon', 'festival'];
+// "And his wife" or "and her husband" starts the next person; a name and a title may follow it.
+const SPOUSE_WORD = /^ו(?:אשתו|זוגתו|רעיתו|רעייתו|בעלה)$/;
+const MAX_NAME_TOKEN_COUNT = 8;
 
 function readEvent(tokens, index) {
   const { type, eventType, word } = tokens[index];
@@ -15,7 +18,13 @@ function readEvent(tokens, index) {
   // "geb." usually introduces a maiden name or a civil date, so it labels only what follows at once.
   const needsAdjacentDate = !/[א-ת]/.test(word.key);
   const followsGap = tokens[index - 1]?.type === 'gap';
-  return { length: 1, fields: { eventType, needsAdjacentDate, followsGap } };
+  // נ׳ abbreviates both נפטר and נולד.
+  const mayBeBirth = word.key === 'נ';
+  const followsSpouse = tokens
+    .slice(Math.max(0, index - MAX_NAME_TOKEN_COUNT), index)
+    .some((token) => SPOUSE_WORD.test(token.word.key));
+  const fields = { eventType, needsAdjacentDate, followsGap, mayBeBirth, followsSpouse };
+  return { length: 1, fields };
 }
 
 function readNextDay(tokens, index) {

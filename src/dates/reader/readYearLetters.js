@@ -59,6 +59,8 @@ function canContinueNumeral(letters, token, next) {
   if (!/^[דה]?ת/.test(letters)) return false;
   if (!isStandardNumeral(letters.replace(/^[דה]/, '') + next.word.key)) return false;
 
+  // A space may follow the gershayim, before the last letter: תרנ״ ב.
+  if (token.word.endsWithGershayim) return /^[א-ט]$/.test(next.word.key) && !next.word.isMarked;
   // Gershayim usually end a numeral, and a lone ל׳ after a year abbreviates לפ״ק.
   if (token.word.hasGershayim) return next.word.hasGershayim && /[תשרק]$/.test(letters);
   return next.word.key !== 'ל' || token.word.key.length === 1;

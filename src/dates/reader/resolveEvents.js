@@ -30,6 +30,7 @@ function mayShareWords(mention, next) {
   if ((mention.eventType ?? 'death') !== 'death') return false;
   if (countWordsBetween(mention, next) > MAX_WORD_COUNT_BEFORE_BURIAL) return false;
   if (next.eventType === 'burial') return true;
+  if (next.followsSpouse) return false;
   const isUnrelated =
     !hasDateField(mention) && next.eventType && countWordsBetween(mention, next) > 0;
   return !mention.year && !isUnrelated && (next.eventType ?? 'death') === 'death';
@@ -47,12 +48,16 @@ function findFuneral(first, second, context) {
   return death.days.length > 0 && burial.days.length === 0 ? [death] : [death, burial];
 }
 
-/** Two unlabelled dates side by side, the earlier first, are a birth and a death. */
+/**
+ * Two dates side by side, the earlier first, are a birth and a death if both are unlabelled, or if
+ * נ׳ labels the first and a clearer word the second.
+ */
 function startsLifespan(event, next) {
+  if (next?.eventType !== 'death') return false;
+  const isUnlabelled = !event.mention.eventType && !next.mention.eventType;
+  const isAbbreviated = event.mention.mayBeBirth && !next.mention.mayBeBirth;
   return (
-    next?.eventType === 'death' &&
-    !event.mention.eventType &&
-    !next.mention.eventType &&
+    (isUnlabelled || isAbbreviated) &&
     countWordsBetween(event.mention, next.mention) === 0 &&
     event.hebrewDate.year !== null &&
     event.hebrewDate.year < next.hebrewDate.year

@@ -8,13 +8,16 @@ const HIDDEN_WORD_BOUNDARY = /(?<=[\p{L}\d]\.)(?=\p{L}{2}|\d{4})|(?<=[״"][א-ת
 const MAX_WORD_LENGTH = 80;
 
 const SURPLUS_LETTERS = /\{[^{}]*\}/g;
-const LOST_LETTERS = /…|\.\.|[[״"]\.|^\.\p{L}|^\.[״"]/u;
+// A question mark after a letter is a doubt; beside the gershayim alone, it stands for a letter.
+const LOST_LETTERS = /…|\.\.|[[״"]\.|^\.\p{L}|^\.[״"]|_|\[\]|[״"]\?$|^\?[״"]/u;
+// [---] and [ ] mark a gap as [...] does, but their characters would end the word.
+const BLANK_GAP = /(?<=\[)[\s\-–—]{1,20}(?=\])/g;
 const DOUBT_MARKS = /[?\u0323]/;
 const DOTTED_LETTERS = /[א-ת](?=\p{M}{0,4}[\u05C4\u0597\u0307])/gu;
 const NUMERAL_MARKS = /[׳״'"`´‘’“”„′″\u05C4\u0597\u0307]|[א-ת]\.[א-ת]|^[א-ת]\./;
 const GERSHAYIM_MARKS = /[״"“”„″]|''|׳׳/;
 const THOUSANDS_PREFIX = /^[בו]?([דה])[׳'’`´′]\p{L}/u;
-const ORDINAL_ENDING = /^(\d+)(?:st|nd|rd|th|ten)$/;
+const ORDINAL_ENDING = /^(\d+)(?:st|nd|rd|th|ten|טנ)$/;
 
 /** Returns the letters and digits of `text` in the form that vocabulary keys have. */
 export function toWordKey(text) {
@@ -31,7 +34,8 @@ export function splitWords(lines) {
   let isInsideBrackets = false;
 
   lines.forEach((line, lineIndex) => {
-    for (const match of line.matchAll(WORD)) {
+    const lineWithDottedGaps = line.replace(BLANK_GAP, (gap) => '.'.repeat(gap.length));
+    for (const match of lineWithDottedGaps.matchAll(WORD)) {
       let start = match.index;
       for (const text of match[0].split(HIDDEN_WORD_BOUNDARY)) {
         const isRestored = isInsideBrackets || text.includes('[');
@@ -58,6 +62,7 @@ function describeWord(text) {
     key: toWordKey(plainText),
     isMarked: NUMERAL_MARKS.test(text) || NUMERAL_MARKS.test(plainText),
     hasGershayim,
+    endsWithGershayim: /[״"”“]$/.test(plainText),
     isAcronym: hasGershayim || dottedLetters !== '',
     hasThousandsPrefix: THOUSANDS_PREFIX.test(plainText),
     isDamaged: LOST_LETTERS.test(carvedText),

@@ -205,3 +205,14 @@ test('a burial is listed apart from the death', async () => {
 
   expect(screen.getByText('Burial · from the epitaph, line 2')).toBeOnTheScreen();
 });
+
+test('using a date from the epitaph keeps the recorder’s own words in "as written"', async () => {
+  const services = await openMonument({ lines });
+  await setText('Death date as written', 'on the back, hard to read');
+
+  await press(USE_BUTTON);
+
+  expect(await readSavedPersons(services)).toMatchObject([
+    { deathDate: '1892-05-20', deathDateOriginal: 'on the back, hard to read' },
+  ]);
+});

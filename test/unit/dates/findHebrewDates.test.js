@@ -256,3 +256,20 @@ describe('uncertainty', () => {
     ]);
   });
 });
+
+test.each([
+  ['a few days later', 'ואשתו רבקה נפ׳ ו׳ טבת תרצ"א', '1930-12-26'],
+  ['months later', 'ואשתו רבקה נפ׳ י"ט אב תרצ"א', '1931-08-02'],
+])('a wife’s death %s is not given to a husband without a year', (_, line, expectedDate) => {
+  expect(findDates('ר׳ יצחק נפ׳ ג׳ טבת', line)).toMatchObject([
+    { personIndex: 0, gregorianDate: null },
+    { personIndex: 1, eventType: 'death', gregorianDate: expectedDate },
+  ]);
+});
+
+test('a letter before ר״ח that fits a weekday and a day of the new moon offers both', () => {
+  expect(listDatesWithWarnings('נפ׳ א׳ ר"ח תמוז תרנ"ה')).toEqual([
+    ['1895-06-23', 'AMBIGUOUS_DAY'],
+    ['1895-06-22', 'AMBIGUOUS_DAY'],
+  ]);
+});

@@ -27,3 +27,10 @@ test.each([
 ])('parseHebrewYear reads %j as %j', (text, expectedResult) => {
   expect(parseHebrewYear(text, 5786)).toEqual(expectedResult);
 });
+
+test.each(['תרנ״ב לפ״ק', 'שנת תרנ"ב', 'ה\' תרנ"ב', 'ה תרנב', 'ה״א תרנ״ב'])(
+  'the words and marks around the year %s are not added to it',
+  (text) => {
+    expect(parseHebrewYear(text, 5786)).toEqual({ value: 5652 });
+  },
+);

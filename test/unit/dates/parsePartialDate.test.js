@@ -131,3 +131,38 @@ test.each([
 ])('isDeathBeforeBirth for birth %j and death %j is %s', (birthDate, deathDate, expected) => {
   expect(isDeathBeforeBirth({ birthDate, deathDate })).toBe(expected);
 });
+
+describe('a date in a local style', () => {
+  const APPROXIMATE_DATE = 'Enter only the part you are sure of, and put doubts in the notes';
+
+  test.each([
+    ['14 listopada 1887', '1887-11-14'],
+    ['14. listopada 1887 r.', '1887-11-14'],
+    ['14. listopadu 1887', '1887-11-14'],
+    ['dn. 14-go marca 1887r.', '1887-03-14'],
+    ['gest. 14.3.1887', '1887-03-14'],
+    ['ум. 14.III.1887 г.', '1887-03-14'],
+    ['Monday, March 14, 1887', '1887-03-14'],
+    ['1880-Х-14', '1880-10-14'],
+    ['1887/8/14', '1887-08-14'],
+  ])('%j is %s', (text, value) => {
+    expect(parsePartialDate(text)).toEqual({ value });
+  });
+
+  test.each([
+    [
+      '14. listopada 1887.',
+      '“listopada” could be November or, in Croatian, October. Write the month’s number.',
+    ],
+    ['5. lip 1901', '“lip” could be July or, in Croatian, June. Write the month’s number.'],
+    ['1880-е', APPROXIMATE_DATE],
+    ['1880-х', APPROXIMATE_DATE],
+    ['1880er', APPROXIMATE_DATE],
+    ['vor 1887', APPROXIMATE_DATE],
+    ['1901/2', 'This could mean 1901 or 1902. Enter one year.'],
+    ['3rd 1887', 'Add the month'],
+    ['כ"ג אייר תרנ"ב', 'A Hebrew date goes in “as written”'],
+  ])('%j is refused with its cause', (text, error) => {
+    expect(parsePartialDate(text)).toEqual({ error });
+  });
+});

@@ -147,3 +147,36 @@ test.each([
 ])('gives no civil date for %s', (_, epitaph) => {
   expect(readFirstDate(epitaph)).toBeFalsy();
 });
+
+test.each([
+  ['the eve of the Ninth of Av', 'נפ׳ ערב תשעה באב תרנ"ה', '1895-07-29'],
+  ['the end of the Ninth of Av', 'נפ׳ מוצאי ט׳ באב תרנ"ה', '1895-07-30'],
+  ['the eve of Tu BiShvat', 'נפ׳ ערב ט"ו בשבט תרנ"ה', '1895-02-08'],
+  ['the eve of Lag BaOmer', 'נפ׳ ערב ל"ג בעומר תרנ"ה', '1895-05-11'],
+  ['the morrow of a festival', 'נפ׳ למחרת יום כפור תרנ"ה', '1894-10-11'],
+  ['the eve of Yom Kippur in one word', 'נפ׳ עיוהכ"פ תרפ"ב', '1921-10-11'],
+  ['the first day of a new moon in one word', 'נפ׳ אדר"ח תמוז תרנ"ה', '1895-06-22'],
+  ['the second day of a new moon in one word', 'נפ׳ בדר"ח תמוז תרנ"ה', '1895-06-23'],
+  ['a space after the gershayim', 'נפ׳ כ" ג אייר תרנ" ב', '1892-05-20'],
+  ['a Yiddish ordinal', 'געשטאָרבן דעם 3טן טבת תרפ"ה', '1924-12-30'],
+  ['a Yiddish birth first', 'געב׳ ה׳ אב תר"כ / געשט׳ ג׳ טבת תרפ"ה', '1924-12-30'],
+  ['נ׳ for a birth before נפ׳', 'נ׳ ה׳ אב תר"כ / נפ׳ ג׳ טבת תרפ"ה', '1924-12-30'],
+  ['a Russian ordinal', '23-го адара бет 5665', '1905-03-30'],
+  ['Adar B', '23 Adar B 5665', '1905-03-30'],
+  ['a day of a festival in English', '2nd day of Pesach 5652', '1892-04-13'],
+  ['Lag BaOmer in English', 'Lag BaOmer 5652', '1892-05-15'],
+])('a date with %s is read', (_, epitaph, expectedDate) => {
+  expect(readFirstDate(epitaph)).toBe(expectedDate);
+});
+
+test.each([
+  ['a day after a festival', 'נפ׳ ב׳ ימים אחר פורים תרנ"ה'],
+  ['a question mark for the last letter', 'נפ׳ כ"ג אייר תרנ"?'],
+  ['a question mark for the first letter', 'נפ׳ ?"ג אייר תרנ"ב'],
+  ['an underscore for a letter', 'נפ׳ כ"ג אייר תרנ"_'],
+  ['dashes in brackets', 'נפ׳ כ"ג אייר תרנ[---]'],
+  ['a space in brackets', 'נפ׳ כ"ג אייר תר[ ]ב'],
+  ['empty brackets', 'נפ׳ כ"ג אייר תרנ[]'],
+])('no day is guessed for %s', (_, epitaph) => {
+  expect(readFirstDate(epitaph)).toBeNull();
+});

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { Button } from '../../../components/Button.js';
 import { DateSuggestionCard } from '../../../components/DateSuggestionCard.js';
 import { createComputedDateChanges, PERSON_DATE_FIELDS } from '../../../dates/personDateFields.js';
-import { selectPersonOffers } from '../../../dates/selectPersonOffers.js';
+import { selectOriginalText, selectPersonOffers } from '../../../dates/selectPersonOffers.js';
 import { usePersonFields } from '../../../hooks/usePersonFields.js';
 import { useServices } from '../../../hooks/useServices.js';
 import { formatCount } from '../../../models/formatQuantities.js';
@@ -30,14 +30,14 @@ export function DateSuggestions({ target, order, epitaphSuggestions }) {
     [person, order, epitaphSuggestions, clock],
   );
 
-  function renderOffer({ key, suggestion, fields, isTyped }) {
-    const originalText = isTyped ? person[fields.original] : suggestion.source.text;
+  function renderOffer(offer) {
+    const { key, suggestion, fields, isTyped } = offer;
     const heading = isTyped
       ? `${fields.label} as written`
       : `${EVENT_LABELS[suggestion.eventType]} · from the epitaph, ${suggestion.origin}`;
 
     function acceptDate(isoDate) {
-      changePerson(createComputedDateChanges(fields, isoDate, originalText));
+      changePerson(createComputedDateChanges(fields, isoDate, selectOriginalText(person, offer)));
       setIsExpanded(false);
     }
 

@@ -1,7 +1,8 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { SIGNED_KEYBOARD_TYPE } from '../../../components/TextField.js';
 import { ValidatedField } from '../../../components/ValidatedField.js';
+import { formatLongDate } from '../../../dates/formatPartialDate.js';
 import { parsePartialDate } from '../../../dates/parsePartialDate.js';
 import { usePersonFields } from '../../../hooks/usePersonFields.js';
 import { flushEdits } from '../../../store/autosaveThunks.js';
@@ -12,6 +13,9 @@ export function PersonDateField({ target, fields, ...labelProps }) {
   const [person, changePerson] = usePersonFields(target, [fields.date, fields.isComputed]);
   const date = person[fields.date];
   const isComputed = person[fields.isComputed];
+  // While the field shows the typed text, the line below it shows how that text was read.
+  const [isTyping, setIsTyping] = useState(false);
+  const reading = isTyping && date !== '' ? `Read as ${formatLongDate(date)}` : null;
 
   // Invalid text restores the date from before the edit, and its mark with it.
   const computedDateRef = useRef(null);
@@ -20,12 +24,14 @@ export function PersonDateField({ target, fields, ...labelProps }) {
   }, [date, isComputed]);
 
   function commitDate(nextDate, { isReset }) {
+    setIsTyping(true);
     const isNextComputed = isReset && nextDate === computedDateRef.current;
     if (nextDate === date && isNextComputed === isComputed) return;
     changePerson({ [fields.date]: nextDate, [fields.isComputed]: isNextComputed });
   }
 
   function handleBlur() {
+    setIsTyping(false);
     if (!isComputed) computedDateRef.current = null;
     dispatch(flushEdits());
   }
@@ -36,7 +42,7 @@ export function PersonDateField({ target, fields, ...labelProps }) {
       value={date}
       parse={parsePartialDate}
       placeholder="YYYY-MM-DD"
-      helperText={isComputed ? 'Computed from the Hebrew date' : null}
+      helperText={isComputed ? 'Computed from the Hebrew date' : reading}
       keyboardType={SIGNED_KEYBOARD_TYPE}
       autoCapitalize="none"
       onCommit={commitDate}
