@@ -101,8 +101,9 @@ export function findCompletions(buffer, index) {
     for (const { snippet, weight } of filterByPrefix(index.entries, prefix)) {
       const key = createSnippetKey(snippet, prefix);
       const isExpected = expectedCategories.includes(snippet.category);
-      if (key.text === prefix || candidates.has(key.text) || (prefix === '' && !isExpected))
+      if (key.text === prefix || candidates.has(key.text) || (prefix === '' && !isExpected)) {
         continue;
+      }
       const savedTapCount = key.text.length - prefix.length + Number(key.addsSpace) - 1;
       const score =
         weight *

@@ -48,6 +48,10 @@ function commitEdit(state, changes, runKey = null) {
   return { ...state, notice: null, ...changes, history };
 }
 
+function endRunAfterWord(state, typedText) {
+  return typedText.endsWith(' ') ? { ...state, history: endRun(state.history) } : state;
+}
+
 function replaceBlockFields(blocks, blockId, changes) {
   return blocks.map((block) => (block.id === blockId ? { ...block, ...changes } : block));
 }
@@ -62,8 +66,7 @@ function commitBuffer(state, buffer, runName = null) {
   const blocks = replaceBlockFields(state.blocks, blockId, { lines: buffer.lines });
   const runKey = buffer.lines.length === lines.length ? runName : null;
   const nextState = commitEdit(state, { blocks, cursor }, runKey);
-  const hasEndedWord = splitAtSelection(buffer).before.endsWith(' ');
-  return hasEndedWord ? { ...nextState, history: endRun(nextState.history) } : nextState;
+  return endRunAfterWord(nextState, splitAtSelection(buffer).before);
 }
 
 export function requestFocus(state) {
@@ -111,7 +114,7 @@ export function setBlockOption(state, blockId, field, value) {
 /** Sets a block's `positionNote` or `translation`. */
 export function setBlockText(state, blockId, field, text) {
   const blocks = replaceBlockFields(state.blocks, blockId, { [field]: text });
-  return commitEdit(state, { blocks }, `${blockId}:${field}`);
+  return endRunAfterWord(commitEdit(state, { blocks }, `${blockId}:${field}`), text);
 }
 
 export function addBlock(state, block) {

@@ -61,6 +61,13 @@ export function changeLineText(buffer, text) {
   return replaceLine(buffer, text.slice(0, caretOffset), text.slice(caretOffset));
 }
 
+/** Returns what `text` has between `before` and `after`, or null if it does not keep both. */
+export function findInsertedText({ before, after }, text) {
+  const endOffset = text.length - after.length;
+  const keepsBoth = endOffset >= before.length && text.startsWith(before) && text.endsWith(after);
+  return keepsBoth ? text.slice(before.length, endOffset) : null;
+}
+
 /** Replaces the selection with `text`. A space or line feed replaces a completion's space. */
 export function insertText(buffer, text) {
   const { before, after } = splitAtSelection(buffer);

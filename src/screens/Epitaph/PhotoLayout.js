@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText.js';
 import { Icon } from '../../components/Icon.js';
 import { Touchable } from '../../components/Touchable.js';
 import { ZoomablePhoto } from '../../components/ZoomablePhoto.js';
+import { useIsTablet } from '../../hooks/useIsTablet.js';
 import { getMainPhoto } from '../../models/monumentRecord.js';
 import { radii, spacing, touchTargets } from '../../theme/tokens.js';
 import { createStylesHook } from '../../theme/useTheme.js';
@@ -11,10 +12,11 @@ import { createStylesHook } from '../../theme/useTheme.js';
 // Two lines of text. When the keyboard leaves less, the photo gives way.
 const MIN_TEXT_HEIGHT = 96;
 
-/** Shows one of `photos` above `children`, or beside them when the window is wider than high. */
+/** Shows one of `photos` above `children`, or beside them on a tablet and in landscape. */
 export function PhotoLayout({ photos, isPhotoShown, children }) {
   const styles = useStyles();
   const { width, height, fontScale } = useWindowDimensions();
+  const isSideBySide = useIsTablet() || width > height;
   const [photoIndex, setPhotoIndex] = useState(() => photos.indexOf(getMainPhoto(photos)));
   const photoCount = photos.length;
   // A photo can finish importing while the editor is open.
@@ -26,7 +28,7 @@ export function PhotoLayout({ photos, isPhotoShown, children }) {
   );
 
   return (
-    <View testID="photo-layout" style={[styles.layout, width > height && styles.sideBySide]}>
+    <View testID="photo-layout" style={[styles.layout, isSideBySide && styles.sideBySide]}>
       {isPhotoShown && photo && (
         <View style={styles.photo}>
           <ZoomablePhoto
@@ -52,7 +54,7 @@ export function PhotoLayout({ photos, isPhotoShown, children }) {
           )}
         </View>
       )}
-      <View style={[styles.text, width <= height && { minHeight: MIN_TEXT_HEIGHT * fontScale }]}>
+      <View style={[styles.text, !isSideBySide && { minHeight: MIN_TEXT_HEIGHT * fontScale }]}>
         {children}
       </View>
     </View>

@@ -95,3 +95,41 @@ test('a line with an unclosed bracket survives a crash', async () => {
   await press('Edit epitaph');
   expect(getInput('Line 1').props.value).toBe('[a');
 });
+
+describe('before the native focus has followed Enter', () => {
+  async function splitFirstLine() {
+    const services = await launchWithLines('Herelies');
+    await selectText('Line 1', 4);
+    fireEvent(getInput('Line 1'), 'submitEditing');
+    return services;
+  }
+
+  test('typed letters go to the new line', async () => {
+    const services = await splitFirstLine();
+    fireEvent.changeText(getInput('Line 1'), 'Herealies');
+    fireEvent.changeText(getInput('Line 1'), 'Hereablies');
+    expect(await readStoredLines(services)).toEqual(['Here', 'ablies']);
+  });
+
+  test('a second report of that Enter adds no line', async () => {
+    const services = await splitFirstLine();
+    fireEvent(getInput('Line 1'), 'submitEditing');
+    expect(await readStoredLines(services)).toEqual(['Here', 'lies']);
+  });
+});
+
+test('typing in a split line after returning to it stays in that line', async () => {
+  const services = await launchWithLines('Here');
+  await selectText('Line 1');
+  fireEvent(getInput('Line 1'), 'submitEditing');
+  await setText('Line 1', 'Here lies');
+  expect(await readStoredLines(services)).toEqual(['Here lies', '']);
+});
+
+test('undo takes back one word of a translation', async () => {
+  await launchInEditor([{ lines: ['פ״נ'] }]);
+  await press('Add translation');
+  await typeText('Translation', 'Here lies');
+  await press('Undo');
+  expect(getInput('Translation').props.value).toBe('Here ');
+});

@@ -36,8 +36,11 @@ test('the photo collapses', async () => {
   expect(screen.queryByTestId('zoomable-photo')).toBeNull();
 });
 
-test('the photo is beside the text on a landscape tablet', async () => {
-  Dimensions.set({ window: { ...initialWindow, width: 1080, height: 810 } });
+test.each([
+  ['landscape', 1080, 810],
+  ['portrait', 810, 1080],
+])('the photo is beside the text on a %s tablet', async (_, width, height) => {
+  Dimensions.set({ window: { ...initialWindow, width, height } });
   await launchInEditor([], TWO_PHOTOS);
   expect(screen.getByTestId('photo-layout')).toHaveStyle({ flexDirection: 'row' });
 });

@@ -1,11 +1,9 @@
 import { memo, useEffect, useRef } from 'react';
 import { TextInput, View } from 'react-native';
-import { useDispatch } from 'react-redux';
 import { useRevealInput } from '../../../components/FormScrollView.js';
 import { LINE_ROW_STYLES, LINE_TEXT_STYLES, LineNumber } from '../../../components/LineNumber.js';
 import { getLineDirection, getScriptDirection } from '../../../epitaph/direction.js';
 import { getBlock, isOnLine } from '../../../epitaph/editorState.js';
-import { flushEdits } from '../../../store/autosaveThunks.js';
 import { radii, spacing, textVariants, touchTargets } from '../../../theme/tokens.js';
 import { createStylesHook, useTheme } from '../../../theme/useTheme.js';
 import { useEditorSelector } from '../editorStore.js';
@@ -26,7 +24,6 @@ const VERBATIM_INPUT_PROPS = {
 export const LineRow = memo(function LineRow({ blockId, lineIndex, script, label, usesKeypad }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const dispatch = useDispatch();
   const text = useEditorSelector((state) => getBlock(state, blockId)?.lines[lineIndex] ?? '');
   const isActive = useEditorSelector((state) => isOnLine(state.cursor, blockId, lineIndex));
   const inputProps = useLineInput({ blockId, lineIndex, text, isActive });
@@ -59,7 +56,6 @@ export const LineRow = memo(function LineRow({ blockId, lineIndex, script, label
         placeholder={lineIndex === 0 ? 'First line' : undefined}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.accent}
-        onBlur={() => dispatch(flushEdits())}
         style={[styles.input, LINE_TEXT_STYLES[getLineDirection(text, script)]]}
       />
       <View style={styles.menu}>{isActive && <LineMenu lineIndex={lineIndex} />}</View>

@@ -1,13 +1,17 @@
 import { useEffect, useLayoutEffect, useRef } from 'react';
+import { useDispatch } from 'react-redux';
 import {
   getBlock,
+  getBuffer,
   isOnLine,
   moveCursor,
   pressKey,
   typeText,
 } from '../../../epitaph/editorState.js';
+import { findInsertedText, splitAtSelection } from '../../../epitaph/lineEditing.js';
 import { ENTER_KEY } from '../../../epitaph/toolbarKeys.js';
 import { useServices } from '../../../hooks/useServices.js';
+import { flushEdits } from '../../../store/autosaveThunks.js';
 import { useEditor, useEditorSelector } from '../editorStore.js';
 
 // Android reports the selections that the app sets, and during fast typing a report can arrive
@@ -20,11 +24,14 @@ const SELECTION_ECHO_TIMEOUT_MS = 150;
  */
 export function useLineInput({ blockId, lineIndex, text, isActive }) {
   const editor = useEditor();
+  const dispatch = useDispatch();
   const { clock } = useServices();
   const inputRef = useRef(null);
   // A tap reports no selection when it is the same as before, and may report it before the focus.
   const nativeSelectionRef = useRef({ start: Infinity, end: Infinity });
   const echoDeadlineRef = useRef(0);
+  // The native text around the caret, from Enter until the native focus has left this line.
+  const pendingSplitRef = useRef(null);
   const focusRequest = useEditorSelector((state) =>
     isOnLine(state.focusRequest, blockId, lineIndex) ? state.focusRequest : null,
   );
@@ -56,7 +63,12 @@ export function useLineInput({ blockId, lineIndex, text, isActive }) {
   }
 
   function takeCursor() {
+    pendingSplitRef.current = null;
     if (!hasCursor()) moveCursorToNativeSelection();
+  }
+
+  function getPendingSplit() {
+    return editor.getState().cursor === null || hasCursor() ? null : pendingSplitRef.current;
   }
 
   function handleSelectionChange({ nativeEvent: { selection } }) {
@@ -68,14 +80,30 @@ export function useLineInput({ blockId, lineIndex, text, isActive }) {
   }
 
   function handleChangeText(nextText) {
+    // A key typed right after Enter reaches this input, which still holds the unsplit line.
+    const split = getPendingSplit();
+    const insertedText = split && findInsertedText(split, nextText);
+    if (insertedText !== null) {
+      pendingSplitRef.current = { ...split, before: split.before + insertedText };
+      editor.apply(pressKey, { type: 'letter', text: insertedText });
+      return;
+    }
     echoDeadlineRef.current = 0;
     takeCursor();
     editor.apply(typeText, nextText);
   }
 
   function handleSubmit() {
+    // Android's editor action listener submits for each key event of one Enter, down and up.
+    if (getPendingSplit()) return;
     takeCursor();
+    pendingSplitRef.current = splitAtSelection(getBuffer(editor.getState()));
     editor.apply(pressKey, ENTER_KEY);
+  }
+
+  function handleBlur() {
+    pendingSplitRef.current = null;
+    dispatch(flushEdits());
   }
 
   return {
@@ -84,6 +112,7 @@ export function useLineInput({ blockId, lineIndex, text, isActive }) {
     // A new input may not be attached to the window yet when focus() reaches it.
     autoFocus: focusRequest !== null,
     onFocus: takeCursor,
+    onBlur: handleBlur,
     onSelectionChange: handleSelectionChange,
     onChangeText: handleChangeText,
     onSubmitEditing: handleSubmit,
