@@ -116,8 +116,9 @@ export async function addPhotoFiles(services, source, photos, options = {}) {
     await yieldIfDue();
   }
 
-  assertAvailableSpace(services.files, sumEntrySizes(extractions) + extraBytes);
-  if (extractions.length === 0) return result;
+  const isTextOnly = extractions.length === 0;
+  assertAvailableSpace(services.files, sumEntrySizes(extractions) + extraBytes, { isTextOnly });
+  if (isTextOnly) return result;
   const fileNames = extractions.map(({ photo }) => photo.fileName);
   await services.database.write((connection) => releasePhotoFiles(connection, fileNames));
   try {

@@ -2,7 +2,7 @@ import { CATALOG_DEFAULTS, MONUMENT_DEFAULTS, PHOTO_DEFAULTS } from '../models/e
 import { MAX_MONUMENTS_PER_CATALOG } from '../models/limits.js';
 import { createEmptyRecord } from '../models/monumentRecord.js';
 import { describePhotoFile } from '../photos/describePhotoFile.js';
-import { parsePhotoFileName } from '../photos/photoFileNames.js';
+import { getFileNamePrefix, parsePhotoFileName } from '../photos/photoFileNames.js';
 import { createYielder } from '../storage/createYielder.js';
 import { getPhotoPath, PHOTO_DIRECTORY } from '../storage/paths.js';
 import { listPhotos } from './datasets.js';
@@ -31,7 +31,6 @@ async function createPhoto({ files, ids, imageResizer }, file, yieldIfDue) {
     ...(await imageResizer.getDimensions(files.getUri(path)).catch(() => null)),
     ...(await describePhotoFile(files, path, yieldIfDue).catch(() => null)),
     id: ids.createId(),
-    monumentId: file.monumentId,
     fileName: file.fileName,
     takenAt: new Date(file.modifiedTime).toISOString(),
   };
@@ -74,7 +73,9 @@ export async function attachOrphanPhotos(services, original, { onProgress } = {}
     catalogs: [...original.catalogs],
     records: original.records.map((record) => ({ ...record, photos: [...record.photos] })),
   };
-  const knownRecords = new Map(dataset.records.map((record) => [record.monument.id, record]));
+  const knownRecords = new Map(
+    dataset.records.map((record) => [getFileNamePrefix(record.monument.id), record]),
+  );
   const newRecords = new Map();
   const addRecord = createRecordAdder(services, dataset);
   const orphanFiles = listOrphanFiles(services.files, dataset);
@@ -84,9 +85,10 @@ export async function attachOrphanPhotos(services, original, { onProgress } = {}
     if (!knownRecords.has(monumentId) && !newRecords.has(monumentId)) {
       newRecords.set(monumentId, addRecord(monumentId));
     }
-    const { photos } = knownRecords.get(monumentId) ?? newRecords.get(monumentId);
+    const { monument, photos } = knownRecords.get(monumentId) ?? newRecords.get(monumentId);
     const photo = await createPhoto(services, file, yieldIfDue);
-    photos.push({ ...photo, order: (photos.at(-1)?.order ?? -1) + 1, isMain: photos.length === 0 });
+    const order = (photos.at(-1)?.order ?? -1) + 1;
+    photos.push({ ...photo, monumentId: monument.id, order, isMain: photos.length === 0 });
     onProgress?.(index / orphanFiles.length);
   }
 

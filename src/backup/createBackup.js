@@ -1,12 +1,14 @@
 import { ZIP_MIME_TYPE } from '../archive/createZipWriter.js';
 import { assertAvailableSpace } from '../storage/assertAvailableSpace.js';
+import { tryRemoveFile } from '../storage/tryRemoveFile.js';
 import { createFileAtomically } from '../storage/writeFile.js';
 import { findBackupFileName, getBackupPath } from './backupFiles.js';
 import { locatePhotos } from './datasets.js';
 import { prepareBackupArchive, writeBackupArchive } from './writeBackupArchive.js';
 
 function writeInApp(services, fileName, content, taskOptions) {
-  assertAvailableSpace(services.files, content.requiredBytes);
+  const isTextOnly = content.photoFiles.sizeBytes === 0;
+  assertAvailableSpace(services.files, content.requiredBytes, { isTextOnly });
   return createFileAtomically(services, getBackupPath(fileName), (path) =>
     writeBackupArchive(services, path, content, taskOptions),
   );
@@ -19,7 +21,7 @@ async function writeInDirectory(services, directory, fileName, content, taskOpti
   try {
     return await writeBackupArchive(services, uri, content, taskOptions);
   } catch (error) {
-    services.files.remove(uri);
+    tryRemoveFile(services.files, uri);
     throw error;
   }
 }
@@ -27,6 +29,7 @@ async function writeInDirectory(services, directory, fileName, content, taskOpti
 /**
  * Writes a backup of all data into the app's own directory, or into a picked `directory`. Returns
  * the report: counts, `fileName`, and the missing and changed photos as `locatePhotos` gives them.
+ * `isComplete` tells whether it holds every photo file that the device had at `dataVersion`.
  */
 export async function createBackup(services, options = {}, taskOptions = {}) {
   const { includesPhotos = true, directory = null, unsavedRecords } = options;
@@ -41,6 +44,9 @@ export async function createBackup(services, options = {}, taskOptions = {}) {
   return {
     fileName,
     includesPhotos,
+    isComplete:
+      includesPhotos && result.archivedPhotoCount === content.photoFiles.presentPhotos.length,
+    dataVersion: content.dataset.dataVersion,
     directoryName: directory?.name ?? null,
     monumentCount,
     photoCount: result.archivedPhotoCount,

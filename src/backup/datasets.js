@@ -1,3 +1,5 @@
+import { MAX_MONUMENT_NUMBER } from '../models/limits.js';
+
 // A generous average: a fully transcribed monument takes about 3 KB of data.json.
 const DATA_FILE_BYTES_PER_RECORD = 4096;
 
@@ -48,7 +50,7 @@ function findFreeNumber(records, catalogId, preferredNumber) {
     if (monument.catalogId === catalogId) usedNumbers.add(monument.number);
   }
   let number = preferredNumber;
-  while (usedNumbers.has(number)) number += 1;
+  while (usedNumbers.has(number)) number = (number % MAX_MONUMENT_NUMBER) + 1;
   return number;
 }
 

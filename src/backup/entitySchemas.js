@@ -16,13 +16,15 @@ const PARTIAL_DATE = /^(\d{4}(-(0[1-9]|1[0-2])(-(0[1-9]|[12]\d|3[01]))?)?)?$/;
 
 const isTimestamp = (text) => ISO_TIMESTAMP.test(text) && !Number.isNaN(Date.parse(text));
 
-// Ids are compared as SQLite will store them.
-const id = z.string().transform(normalizeText).pipe(z.string().min(1));
+// Values are checked as SQLite will store them, so that what is restored can be restored again.
+const storedText = z.string().transform(normalizeText);
+const id = storedText.refine((text) => text !== '');
 // Timestamps are ordered as text, so they need one time zone.
 const timestamp = z
   .string()
   .refine(isTimestamp)
-  .transform((text) => new Date(text).toISOString());
+  .transform((text) => new Date(text).toISOString())
+  .refine((text) => ISO_TIMESTAMP.test(text));
 const count = z.int().min(0);
 const dimension = z.number().positive().max(1000);
 const partialDate = z.string().regex(PARTIAL_DATE);
@@ -55,14 +57,13 @@ const childIds = { id, monumentId: id };
 export const ENTITY_SCHEMAS = {
   catalogs: defineEntity(
     CATALOG_DEFAULTS,
-    { id, name: z.string().regex(/\S/), ...timestamps },
+    { id, name: storedText.refine((text) => /\S/.test(text)), ...timestamps },
     { defaultScript: z.enum(SCRIPTS) },
   ),
   monuments: defineEntity(
     MONUMENT_DEFAULTS,
     {
-      // A monument's id becomes part of the names of its photo files.
-      id: z.string().regex(/^[\w-]{1,100}$/),
+      id,
       catalogId: id,
       number: count.max(MAX_MONUMENT_NUMBER),
       ...timestamps,
@@ -87,7 +88,7 @@ export const ENTITY_SCHEMAS = {
   }),
   photos: defineEntity(
     PHOTO_DEFAULTS,
-    { ...childIds, fileName: z.string().max(120) },
+    { ...childIds, fileName: z.string() },
     {
       order: count,
       takenAt: z.string().refine((text) => text === '' || isTimestamp(text)),

@@ -10,11 +10,12 @@ import { readDataset } from '../database/readDataset.js';
 import { purgePhotoFiles } from '../photos/purgePhotoFiles.js';
 import { createYielder } from '../storage/createYielder.js';
 import { KEPT_STATE_DIRECTORY, PHOTO_DIRECTORY } from '../storage/paths.js';
+import { listPhotos, overlayRecords } from './datasets.js';
 import { writeDataFile } from './serializeDataset.js';
 
 const KEPT_STATE_COUNT = 5;
 
-const getKeptStatePath = (fileName) => `${KEPT_STATE_DIRECTORY}/${fileName}`;
+export const getKeptStatePath = (fileName) => `${KEPT_STATE_DIRECTORY}/${fileName}`;
 
 /** Returns the kept states as files for `openStoredFile`, newest first. */
 export async function listKeptStateFiles(connection) {
@@ -26,17 +27,23 @@ export async function listKeptStateFiles(connection) {
   }));
 }
 
-async function keepCurrentState(services, connection, replacedBy, yieldIfDue) {
+/** Lists the file of `state`, `{ fileName, replacedBy, createdAt }`, which holds `dataset`. */
+export function registerKeptState(connection, state, dataset) {
+  const photoFileNames = listPhotos(dataset).map((photo) => photo.fileName);
+  const monumentCount = dataset.records.length;
+  return insertKeptState(connection, { ...state, monumentCount }, photoFileNames);
+}
+
+async function keepCurrentState(services, connection, options) {
+  const { replacedBy, unsavedRecords = [], signal } = options;
+  const yieldIfDue = createYielder(signal);
   const transaction = { read: (task) => task(connection) };
-  const dataset = await readDataset(transaction, { afterPage: yieldIfDue });
+  const storedDataset = await readDataset(transaction, { afterPage: yieldIfDue });
+  const dataset = overlayRecords(storedDataset, unsavedRecords);
   const fileName = `${services.ids.createId()}.json`;
   await writeDataFile(services, getKeptStatePath(fileName), dataset, yieldIfDue);
-  await insertKeptState(connection, {
-    fileName,
-    replacedBy,
-    createdAt: new Date(services.clock.now()).toISOString(),
-    monumentCount: dataset.records.length,
-  });
+  const createdAt = new Date(services.clock.now()).toISOString();
+  await registerKeptState(connection, { fileName, replacedBy, createdAt }, dataset);
 }
 
 // A state that is the last to refer to a photo stays until the user discards it.
@@ -62,13 +69,14 @@ async function removeUnlistedStateFiles({ database, files }) {
 
 /**
  * Keeps the current state for undo and runs `applyChanges(connection)`, in one transaction.
- * `replacedBy` is 'restore', 'import' or 'undo'. Call it inside `overwriteRecords`. After a
- * failure it deletes the files that `addPhotoFiles` added. Returns the callback's result.
+ * `options` has `signal`, `replacedBy` ('restore', 'import' or 'undo') and the `unsavedRecords` to
+ * keep too. Call it inside `overwriteRecords`. After a failure it deletes the files that
+ * `addPhotoFiles` added. Returns the callback's result.
  */
-export async function commitWithUndo(services, { replacedBy, signal }, applyChanges) {
+export async function commitWithUndo(services, options, applyChanges) {
   try {
     return await services.database.write(async (connection) => {
-      await keepCurrentState(services, connection, replacedBy, createYielder(signal));
+      await keepCurrentState(services, connection, options);
       const result = await applyChanges(connection);
       await pruneKeptStates(connection);
       return result;

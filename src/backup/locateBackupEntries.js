@@ -1,8 +1,8 @@
 import { AppError } from '../models/AppError.js';
 import { PHOTO_DIRECTORY } from '../storage/paths.js';
+import { ESCAPING_NAME, getStoredEntryName } from './incomingPhotoNames.js';
 import { DATA_FILE_NAME } from './serializeDataset.js';
 
-const ESCAPING_NAME = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i;
 const MACOS_METADATA = /(^|\/)__MACOSX\//;
 
 const getDepth = (entry) => entry.name.split('/').length;
@@ -12,7 +12,12 @@ function findDataEntry(entries) {
     .filter(({ name }) => name === DATA_FILE_NAME || name.endsWith(`/${DATA_FILE_NAME}`))
     .filter(({ name }) => !MACOS_METADATA.test(name))
     .sort((first, second) => getDepth(first) - getDepth(second));
-  if (!entry) throw new AppError('NOT_A_BACKUP', `the archive has no ${DATA_FILE_NAME}`);
+  if (!entry) {
+    const code = entries.some(({ name }) => /\.zip$/i.test(name))
+      ? 'NESTED_ARCHIVE'
+      : 'NOT_A_BACKUP';
+    throw new AppError(code, `the archive has no ${DATA_FILE_NAME}`);
+  }
   if (nextEntry && getDepth(nextEntry) === getDepth(entry)) {
     throw new AppError('SEVERAL_BACKUPS', `the archive has ${entry.name} and ${nextEntry.name}`);
   }
@@ -32,7 +37,7 @@ export function locateBackupEntries(entries) {
       throw new AppError('UNSAFE_FILE_NAME', `entry ${entry.name} leaves the archive`);
     }
     if (!entry.name.startsWith(photoPrefix) || entry.name.endsWith('/')) continue;
-    const fileName = entry.name.slice(photoPrefix.length);
+    const fileName = getStoredEntryName(entry.name.slice(photoPrefix.length));
     if (photoEntries.has(fileName)) {
       throw new AppError('DUPLICATE_FILE_NAME', `entry ${entry.name} occurs twice`);
     }

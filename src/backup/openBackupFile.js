@@ -5,6 +5,7 @@ import { MAX_DATA_FILE_BYTES } from '../models/limits.js';
 import { assertAvailableSpace } from '../storage/assertAvailableSpace.js';
 import { createYielder } from '../storage/createYielder.js';
 import { TEMPORARY_DIRECTORY } from '../storage/paths.js';
+import { tryRemoveFile } from '../storage/tryRemoveFile.js';
 import { writeFile } from '../storage/writeFile.js';
 import { locateBackupEntries } from './locateBackupEntries.js';
 import { parseDocument, validateDocument } from './parseDataFile.js';
@@ -38,7 +39,7 @@ async function readArchive({ files, ids }, reader, yieldIfDue) {
   const entries = await readZipDirectory(reader, yieldIfDue);
   const { dataEntry, photoEntries } = locateBackupEntries(entries);
   assertDataFileSize(dataEntry.size);
-  assertAvailableSpace(files, dataEntry.size);
+  assertAvailableSpace(files, dataEntry.size, { isTextOnly: true });
   const path = `${TEMPORARY_DIRECTORY}/${ids.createId()}`;
   try {
     const crc32 = await writeFile(files, path, (writer) =>
@@ -49,7 +50,7 @@ async function readArchive({ files, ids }, reader, yieldIfDue) {
     }
     return { document: await readDocument(files, path), photoEntries };
   } finally {
-    files.remove(path);
+    tryRemoveFile(files, path);
   }
 }
 
@@ -74,10 +75,11 @@ async function readContent(services, path, yieldIfDue) {
  * data. Returns the source `{ path, dataset, photoEntries }`; `photoEntries` has the name of each
  * photo file in the archive. A refusal is an `AppError` with a code of refusalMessages.js.
  */
-export async function openBackupFile(services, path, { signal, onProgress } = {}) {
+export async function openBackupFile(services, path, options = {}) {
+  const { signal, onProgress, ignoresLimits = false } = options;
   const yieldIfDue = createYielder(signal);
   const { document, photoEntries } = await readContent(services, path, yieldIfDue);
-  const dataset = await validateDocument(document, { yieldIfDue, onProgress });
+  const dataset = await validateDocument(document, { yieldIfDue, onProgress, ignoresLimits });
   return { path, dataset, photoEntries };
 }
 
@@ -101,7 +103,8 @@ export async function pickBackupFile(services, { copyToCache = false, ...taskOpt
 
 /** Opens a `file` of `listBackups` or `listSnapshots`, or a kept state. Its source has `file`. */
 export async function openStoredFile(services, file, taskOptions) {
-  const source = await openBackupFile(services, file.path, taskOptions);
+  // A recovery can take a device past the limits, and its own files must restore all the same.
+  const source = await openBackupFile(services, file.path, { ...taskOptions, ignoresLimits: true });
   // Without the photo's bytes in the file, the stored file of the same name is its only copy.
   return { ...source, file, isOwnState: source.photoEntries.size === 0 };
 }

@@ -2,8 +2,8 @@ import { AppError } from '../models/AppError.js';
 import { SCHEMA_VERSION } from '../models/entities.js';
 import { MAX_MONUMENTS_PER_CATALOG, MAX_MONUMENTS_PER_DEVICE } from '../models/limits.js';
 import { CHILD_COLLECTIONS, createEmptyRecord } from '../models/monumentRecord.js';
-import { parsePhotoFileName } from '../photos/photoFileNames.js';
 import { ENTITY_SCHEMAS } from './entitySchemas.js';
+import { getStoredPhotoName } from './incomingPhotoNames.js';
 
 const ENTITIES_PER_STEP = 100;
 
@@ -32,15 +32,11 @@ export function parseDocument(text) {
   for (const collection of Object.keys(ENTITY_SCHEMAS)) {
     if (!Array.isArray(document[collection])) throw createRefusal('MISSING_LIST', { collection });
   }
-  const monumentCount = document.monuments.length;
-  if (monumentCount > MAX_MONUMENTS_PER_DEVICE) {
-    throw createRefusal('TOO_MANY_MONUMENTS', { monumentCount });
-  }
   return document;
 }
 
 /** Collects entities into a dataset. Each function throws when its entity breaks a relation. */
-function createCollectors(dataset) {
+function createCollectors(dataset, ignoresLimits) {
   const numbersByCatalog = new Map();
   const recordsById = new Map();
   const fileNames = new Set();
@@ -53,7 +49,7 @@ function createCollectors(dataset) {
     if (numbers.has(number)) {
       throw createRefusal('DUPLICATE_NUMBER', { number, catalogName: getCatalogName() });
     }
-    if (numbers.add(number).size > MAX_MONUMENTS_PER_CATALOG) {
+    if (numbers.add(number).size > MAX_MONUMENTS_PER_CATALOG && !ignoresLimits) {
       throw createRefusal('CATALOG_TOO_LARGE', { catalogName: getCatalogName() });
     }
     const record = createEmptyRecord(monument);
@@ -75,9 +71,11 @@ function createCollectors(dataset) {
     monuments: addMonument,
     persons: addChild,
     photos(photo, location) {
-      if (!parsePhotoFileName(photo.fileName)) throw createRefusal('UNSAFE_FILE_NAME', location);
-      if (fileNames.has(photo.fileName)) throw createRefusal('DUPLICATE_FILE_NAME', location);
-      fileNames.add(photo.fileName);
+      const fileName = getStoredPhotoName(photo);
+      if (fileName === null) throw createRefusal('UNSAFE_FILE_NAME', location);
+      if (fileNames.has(fileName)) throw createRefusal('DUPLICATE_FILE_NAME', location);
+      fileNames.add(fileName);
+      photo.fileName = fileName;
       addChild(photo, location);
     },
     epitaphBlocks: addChild,
@@ -89,9 +87,13 @@ function createCollectors(dataset) {
  * Validates the result of `parseDocument` and returns its dataset. It empties the lists of
  * `document` as it goes, so that a large file is not held twice.
  */
-export async function validateDocument(document, { yieldIfDue, onProgress }) {
+export async function validateDocument(document, { yieldIfDue, onProgress, ignoresLimits }) {
+  const monumentCount = document.monuments.length;
+  if (monumentCount > MAX_MONUMENTS_PER_DEVICE && !ignoresLimits) {
+    throw createRefusal('TOO_MANY_MONUMENTS', { monumentCount });
+  }
   const dataset = { catalogs: [], records: [], snippets: [] };
-  const collectors = createCollectors(dataset);
+  const collectors = createCollectors(dataset, ignoresLimits);
   const collections = Object.keys(ENTITY_SCHEMAS);
   const totalCount = collections.reduce((count, name) => count + document[name].length, 0);
   let checkedCount = 0;

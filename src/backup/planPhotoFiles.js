@@ -1,5 +1,9 @@
 import { describePhotoFile } from '../photos/describePhotoFile.js';
-import { formatPhotoFileName, parsePhotoFileName } from '../photos/photoFileNames.js';
+import {
+  findUnusedPhotoFileName,
+  getFileNamePrefix,
+  parsePhotoFileName,
+} from '../photos/photoFileNames.js';
 import { getPhotoPath, PHOTO_DIRECTORY } from '../storage/paths.js';
 
 function groupByMonument(fileNames) {
@@ -24,8 +28,13 @@ async function matchStoredFile({ files, yieldIfDue }, fileName, photo, entry) {
   }
   // With no checksum to compare, the name is all that identifies the file.
   if (entry === undefined) return fileName === photo.fileName ? { crc32: null } : null;
-  const description = await describePhotoFile(files, path, yieldIfDue);
-  return description.crc32 === entry.crc32 ? { fileName, ...description } : null;
+  try {
+    const description = await describePhotoFile(files, path, yieldIfDue);
+    return description.crc32 === entry.crc32 ? { fileName, ...description } : null;
+  } catch (error) {
+    if (error.code === 'FILE_UNREADABLE') return null;
+    throw error;
+  }
 }
 
 /**
@@ -50,7 +59,8 @@ export function createPhotoPlanner(files, photos, { isOwnState, reservedFileName
     }
     if (isOwnState) return null;
     // An earlier restore of the same file may have stored the photo under another name.
-    for (const spareName of storedNamesByMonument.get(monumentId)?.filter(isSpare) ?? []) {
+    const siblingNames = storedNamesByMonument.get(getFileNamePrefix(monumentId)) ?? [];
+    for (const spareName of siblingNames.filter(isSpare)) {
       const fields = await matchStoredFile({ files, yieldIfDue }, spareName, photo, entry);
       if (fields) return fields;
     }
@@ -59,10 +69,11 @@ export function createPhotoPlanner(files, photos, { isOwnState, reservedFileName
 
   function findUnusedName({ fileName, monumentId }) {
     if (!storedNames.has(fileName) && !claimedNames.has(fileName)) return fileName;
-    for (let photoNumber = 1; ; photoNumber += 1) {
-      const newName = formatPhotoFileName(monumentId, photoNumber);
-      if (isSpare(newName) && !storedNames.has(newName)) return newName;
-    }
+    let candidate = { photoNumber: 0 };
+    do {
+      candidate = findUnusedPhotoFileName(files, monumentId, candidate.photoNumber);
+    } while (!isSpare(candidate.fileName));
+    return candidate.fileName;
   }
 
   return async function planPhoto(photo, entry) {

@@ -1,20 +1,18 @@
-// While the recovery directory holds a file, the app starts on the recovery screen. So neither the
-// unsaved edits kept there nor a half-done recovery are passed over after the app is killed.
+// The marker and the unsaved records are files that lead the next start to the recovery screen, so
+// neither a half-done recovery nor those edits are passed over after the app is killed.
 import { openDatabase } from '../database/openDatabase.js';
 import { BUILT_IN_SNIPPETS } from '../epitaph/builtInSnippets.js';
 import { CATALOG_DEFAULTS } from '../models/entities.js';
 import { assertAvailableSpace } from '../storage/assertAvailableSpace.js';
-import { RECOVERY_DIRECTORY } from '../storage/paths.js';
+import { RECOVERY_MARKER_PATH, UNSAVED_RECORDS_PATH } from '../storage/paths.js';
 import { scaleProgress } from '../storage/scaleProgress.js';
 import { writeFile, writeFileAtomically } from '../storage/writeFile.js';
 import { attachOrphanPhotos } from './attachOrphanPhotos.js';
 import { compareNewestFirst, listBackups, listSnapshots } from './backupFiles.js';
 import { countDataset, estimateDataFileSize, overlayRecords } from './datasets.js';
 import { openStoredFile } from './openBackupFile.js';
+import { relistKeptStates } from './relistKeptStates.js';
 import { prepareRestore, writeDataset } from './restoreSource.js';
-
-const MARKER_PATH = `${RECOVERY_DIRECTORY}/started`;
-const UNSAVED_RECORDS_PATH = `${RECOVERY_DIRECTORY}/unsaved-records.json`;
 
 const EMPTY_SOURCE = {
   dataset: { catalogs: [], records: [], snippets: BUILT_IN_SNIPPETS },
@@ -34,11 +32,10 @@ export async function keepUnsavedRecords(services, unsavedRecords) {
 
 async function readUnsavedRecords(files) {
   if (!files.exists(UNSAVED_RECORDS_PATH)) return [];
-  const text = await files.readText(UNSAVED_RECORDS_PATH);
   try {
-    return JSON.parse(text);
+    return JSON.parse(await files.readText(UNSAVED_RECORDS_PATH));
   } catch {
-    // A power cut can leave the file without content, which must not block the recovery.
+    // A power cut can leave the file empty or unreadable, which must not block the recovery.
     return [];
   }
 }
@@ -81,6 +78,7 @@ async function fillDatabase(services, source, unsavedRecords, taskOptions) {
   await services.database.write((connection) =>
     writeDataset(connection, dataset, scaleProgress(taskOptions, 0.6, 1)),
   );
+  await relistKeptStates(services);
   return { ...restore.report, ...countDataset(dataset), ...photoCounts };
 }
 
@@ -91,10 +89,12 @@ async function fillDatabase(services, source, unsavedRecords, taskOptions) {
 export async function recoverData(deviceServices, { source, unsavedRecords }, taskOptions) {
   const { files, sqlite, clock } = deviceServices;
   const baseSource = source ?? EMPTY_SOURCE;
-  assertAvailableSpace(files, estimateDataFileSize(baseSource.dataset.records.length));
+  assertAvailableSpace(files, estimateDataFileSize(baseSource.dataset.records.length), {
+    isTextOnly: true,
+  });
   await keepUnsavedRecords(deviceServices, unsavedRecords);
   const keptRecords = await readUnsavedRecords(files);
-  await writeFile(files, MARKER_PATH, () => {});
+  await writeFile(files, RECOVERY_MARKER_PATH, () => {});
 
   await sqlite.moveAside(`damaged-${clock.now()}`);
   const database = await openDatabase(sqlite);
@@ -102,7 +102,7 @@ export async function recoverData(deviceServices, { source, unsavedRecords }, ta
     const services = { ...deviceServices, database };
     const report = await fillDatabase(services, baseSource, keptRecords, taskOptions);
     // The marker goes first: alone, it would repeat the recovery without the unsaved records.
-    files.remove(MARKER_PATH);
+    files.remove(RECOVERY_MARKER_PATH);
     files.remove(UNSAVED_RECORDS_PATH);
     return { ...report, unsavedMonumentCount: keptRecords.length };
   } finally {

@@ -40,9 +40,8 @@ const describeEntry = ({ collection, index }) =>
 const describeField = (field = 'content') =>
   FIELD_NOUNS[field] ?? field.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
 
-function describeShortage({ requiredBytes, availableBytes }) {
-  const amount =
-    requiredBytes === undefined ? 'some space' : formatByteSize(requiredBytes - availableBytes);
+function describeShortage({ missingBytes }) {
+  const amount = missingBytes === undefined ? 'some space' : formatByteSize(missingBytes);
   return `Not enough space on this device. Free ${amount} and try again.`;
 }
 
@@ -50,7 +49,8 @@ function describeShortage({ requiredBytes, availableBytes }) {
 export const REFUSAL_MESSAGES = {
   UNSUPPORTED_VERSION: 'Backup made by a newer version. Update Lapidarium and try again.',
   NOT_A_BACKUP:
-    'This file is not a Lapidarium backup. Choose a backup’s ZIP file or its data.json.',
+    'This file is not a Lapidarium backup. Choose a file made with “Create backup now” or “Send catalog”.',
+  NESTED_ARCHIVE: 'This file holds another ZIP file. Unpack it once, and choose the file inside.',
   FILE_EMPTY: 'This file is empty. Copy it to this device again.',
   FILE_UNREADABLE: 'This file could not be read. Copy it to this device and choose it again.',
   NEEDS_COPY:
@@ -61,7 +61,7 @@ export const REFUSAL_MESSAGES = {
     'This file is compressed in a way that Lapidarium cannot read. Zip it again with standard compression or none.',
   SEVERAL_BACKUPS: 'This file holds more than one backup. Zip each of them on its own.',
   WRONG_ENCODING:
-    'The text in this file was saved in a way that garbles its letters. Save data.json as UTF-8.',
+    'The text in this file was saved in a way that garbles its letters. Use the original backup, or save the edited file again as UTF-8.',
   MALFORMED_JSON: `The records in this file are cut off or garbled. ${NEXT_STEP}`,
   MISSING_LIST: ({ collection }) =>
     `This file has no list of ${ENTITY_NOUNS[collection]}s. ${NEXT_STEP}`,

@@ -1,5 +1,6 @@
 import { countStoredData, replaceDataset } from '../database/datasetRepository.js';
 import { deleteKeptState } from '../database/keptStateRepository.js';
+import { getDataVersion } from '../database/settingsRepository.js';
 import { listSnippets } from '../database/snippetRepository.js';
 import { createYielder } from '../storage/createYielder.js';
 import { scaleProgress } from '../storage/scaleProgress.js';
@@ -50,15 +51,21 @@ export function writeDataset(connection, dataset, { signal, onProgress } = {}) {
 /**
  * The second half: replaces all rows and keeps the old ones for undo. `keptStateId` names the kept
  * state that `dataset` came from, which is no longer needed once it is the current one.
+ * Returns the new data version.
  */
-export function commitRestore(services, dataset, { keptStateId, ...taskOptions }) {
+export function commitRestore(services, dataset, { keptStateId, unsavedRecords, ...taskOptions }) {
   const isUndo = keptStateId !== undefined;
-  const options = { replacedBy: isUndo ? 'undo' : 'restore', signal: taskOptions.signal };
+  const options = {
+    replacedBy: isUndo ? 'undo' : 'restore',
+    unsavedRecords,
+    signal: taskOptions.signal,
+  };
   return commitWithUndo(services, options, async (connection) => {
-    // A file from "Send catalog" has no snippets, and must not empty the epitaph editor's lists.
+    // A file without snippets must not empty the epitaph editor's lists.
     const keepsSnippets = !isUndo && dataset.snippets.length === 0;
     const snippets = keepsSnippets ? await listSnippets(connection) : dataset.snippets;
     await writeDataset(connection, { ...dataset, snippets }, scaleProgress(taskOptions, 0.2, 1));
     if (isUndo) await deleteKeptState(connection, keptStateId);
+    return getDataVersion(connection);
   });
 }

@@ -13,6 +13,9 @@ import {
 import { inspectPhotoFiles } from './inspectPhotoFiles.js';
 import { DATA_FILE_NAME, serializeDataset } from './serializeDataset.js';
 
+// Android reads a file into its Java heap, where a failed allocation would leave the photo out.
+const MAX_BUFFERED_PHOTO_BYTES = 16 * 1024 * 1024;
+
 /**
  * Reads what an archive will hold: all data, or the catalog `catalogId`. `unsavedRecords` are the
  * edits that SQLite refused. Returns the `content` for `writeBackupArchive`; its `counts` and
@@ -34,14 +37,32 @@ export async function prepareBackupArchive(services, options, { signal } = {}) {
   };
 }
 
-// The whole photo is read before its entry starts, so a read error cannot leave half an entry.
-async function readPhotoBytes(files, photo) {
+async function readPhotoBytes(files, path) {
   try {
-    return await files.readBytes(getPhotoPath(photo.fileName));
+    return await files.readBytes(path);
   } catch (error) {
     if (error.code === 'FILE_UNREADABLE') return null;
     throw error;
   }
+}
+
+/**
+ * Returns false when the file is unreadable. It is read to its end before its entry starts, so that
+ * a read error cannot leave half an entry: into memory or, when it is large, by the native MD5.
+ */
+async function addPhoto(zip, files, photo, onChunk) {
+  const path = getPhotoPath(photo.fileName);
+  if ((photo.sizeBytes ?? files.getSize(path)) > MAX_BUFFERED_PHOTO_BYTES) {
+    if (files.getMd5(path) === null) return false;
+    const { sizeBytes, crc32 } = photo;
+    await zip.addFile(path, files.openReader(path), { sizeBytes, crc32, onChunk });
+    return true;
+  }
+  const bytes = await readPhotoBytes(files, path);
+  if (bytes === null) return false;
+  const crc32 = bytes.length === photo.sizeBytes ? photo.crc32 : null;
+  await zip.addBytes(path, bytes, { crc32, onChunk });
+  return true;
 }
 
 /**
@@ -64,13 +85,7 @@ export function writeBackupArchive({ files, clock }, path, content, { signal, on
 
     const unreadablePhotos = [];
     for (const photo of photoFiles.presentPhotos) {
-      const bytes = await readPhotoBytes(files, photo);
-      if (bytes === null) {
-        unreadablePhotos.push(photo);
-      } else {
-        const crc32 = bytes.length === photo.sizeBytes ? photo.crc32 : null;
-        await zip.addBytes(getPhotoPath(photo.fileName), bytes, { crc32, onChunk });
-      }
+      if (!(await addPhoto(zip, files, photo, onChunk))) unreadablePhotos.push(photo);
     }
     zip.finish();
     return {

@@ -1,5 +1,6 @@
 import { readDataset } from '../database/readDataset.js';
 import { assertAvailableSpace } from '../storage/assertAvailableSpace.js';
+import { tryRemoveFile } from '../storage/tryRemoveFile.js';
 import { getSnapshotPath, listSnapshots } from './backupFiles.js';
 import { overlayRecords } from './datasets.js';
 import { writeDataFile } from './serializeDataset.js';
@@ -14,7 +15,7 @@ export async function writeSnapshot(services, { unsavedRecords = [], yieldIfDue 
   const { database, files } = services;
   const earlierSnapshots = listSnapshots(files);
   const [previousSnapshot] = earlierSnapshots;
-  assertAvailableSpace(files, previousSnapshot?.sizeBytes ?? 0);
+  assertAvailableSpace(files, previousSnapshot?.sizeBytes ?? 0, { isTextOnly: true });
 
   const storedDataset = await readDataset(database, { afterPage: yieldIfDue });
   const dataset = overlayRecords(storedDataset, unsavedRecords);
@@ -23,7 +24,7 @@ export async function writeSnapshot(services, { unsavedRecords = [], yieldIfDue 
   await writeDataFile(services, path, dataset, yieldIfDue);
 
   for (const snapshot of earlierSnapshots.slice(KEPT_SNAPSHOT_COUNT - 1)) {
-    files.remove(snapshot.path);
+    tryRemoveFile(files, snapshot.path);
   }
   return storedDataset.dataVersion;
 }

@@ -10,6 +10,10 @@ function classifyError(error) {
   if (/disk image is malformed|malformed database|not a database/.test(error.message)) {
     return new AppError('DATABASE_CORRUPT', 'SQLite reported a corrupt file', { cause: error });
   }
+  // SQLite does not notice damage inside a value, such as the JSON of an epitaph's lines.
+  if (error instanceof SyntaxError) {
+    return new AppError('DATABASE_CORRUPT', 'a stored value is not JSON', { cause: error });
+  }
   return error;
 }
 

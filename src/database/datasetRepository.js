@@ -19,6 +19,16 @@ export async function countMonumentsStoredAfter(connection, timestamp) {
   return monumentCount;
 }
 
+/** Counts the monuments that were written after the data had `dataVersion`. */
+export async function countMonumentsChangedSince(connection, dataVersion) {
+  const [{ monumentCount }] = await connection.getAll(
+    `SELECT count(*) AS monumentCount FROM monumentVersions
+     WHERE dataVersion >= ? AND id IN (SELECT id FROM monuments)`,
+    [dataVersion],
+  );
+  return monumentCount;
+}
+
 /** Replaces all catalogs, records and snippets. `afterPage(fraction)` is awaited between batches. */
 export async function replaceDataset(connection, { catalogs, records, snippets }, afterPage) {
   const { monumentCount } = await countStoredData(connection);

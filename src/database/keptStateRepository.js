@@ -3,14 +3,15 @@ export function listKeptStates(connection) {
   return connection.getAll('SELECT * FROM keptStates ORDER BY id DESC');
 }
 
-/** Adds a kept state that refers to the file of every current photo row. */
-export async function insertKeptState(connection, state) {
+/** Adds a kept state that refers to the photo files `photoFileNames`. */
+export async function insertKeptState(connection, state, photoFileNames) {
   await connection.run(
     'INSERT INTO keptStates (fileName, replacedBy, createdAt, monumentCount) VALUES (?, ?, ?, ?)',
     [state.fileName, state.replacedBy, state.createdAt, state.monumentCount],
   );
   await connection.run(
-    'INSERT INTO keptPhotoFiles SELECT fileName, (SELECT max(id) FROM keptStates) FROM photos',
+    'INSERT INTO keptPhotoFiles SELECT value, (SELECT max(id) FROM keptStates) FROM json_each(?)',
+    [JSON.stringify(photoFileNames)],
   );
 }
 

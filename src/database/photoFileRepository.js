@@ -18,7 +18,7 @@ export async function deleteReleasedPhotoFiles(connection, fileNames) {
   );
 }
 
-/** Lists files that are about to be written, so that a purge deletes those that get no row. */
+/** Lists `fileNames` for the next purge, which deletes those that nothing refers to. */
 export async function releasePhotoFiles(connection, fileNames) {
   await connection.run('INSERT OR IGNORE INTO releasedPhotoFiles SELECT value FROM json_each(?)', [
     JSON.stringify(fileNames),
@@ -33,9 +33,4 @@ export async function getPhotoInsertionTimes(connection, fileNames) {
     fileNames,
   );
   return new Map(rows.map(({ fileName, insertedAt }) => [fileName, insertedAt]));
-}
-
-/** Lists `fileName` for the next purge, which deletes it unless something refers to it. */
-export async function releasePhotoFile(connection, fileName) {
-  await connection.run('INSERT OR IGNORE INTO releasedPhotoFiles VALUES (?)', [fileName]);
 }

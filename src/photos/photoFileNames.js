@@ -1,10 +1,19 @@
+import { computeCrc32 } from '../archive/computeCrc32.js';
 import { getPhotoPath } from '../storage/paths.js';
 
 // The id has no separator or dot, so a name that matches stays inside the photo directory.
-const PHOTO_FILE_NAME = /^([\w-]+)_(\d{1,9})\.jpg$/;
+const PHOTO_FILE_NAME = /^([\w-]{1,100})_(\d{1,9})\.jpg$/;
+const FILE_NAME_PREFIX = /^[\w-]{1,100}$/;
+
+/** Returns `monumentId`, or 64 bits of checksum for a restored id that cannot be in a file name. */
+export function getFileNamePrefix(monumentId) {
+  if (FILE_NAME_PREFIX.test(monumentId)) return monumentId;
+  const bytes = new TextEncoder().encode(monumentId);
+  return `${computeCrc32(bytes)}-${computeCrc32(bytes.reverse())}`;
+}
 
 export function formatPhotoFileName(monumentId, photoNumber) {
-  return `${monumentId}_${photoNumber}.jpg`;
+  return `${getFileNamePrefix(monumentId)}_${photoNumber}.jpg`;
 }
 
 /** Returns `{ monumentId, photoNumber }`, or null when `fileName` is not `<monumentId>_<n>.jpg`. */

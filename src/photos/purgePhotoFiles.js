@@ -30,7 +30,10 @@ async function purgeBatch(connection, files) {
 export async function purgePhotoFiles({ database, files }) {
   const yieldIfDue = createYielder();
   try {
-    while ((await database.write((connection) => purgeBatch(connection, files))) > 0) {
+    // No yield follows the last batch: autosave waits here, and Android stops background timers.
+    while (
+      (await database.write((connection) => purgeBatch(connection, files))) === FILES_PER_BATCH
+    ) {
       await yieldIfDue();
     }
   } catch {

@@ -14,7 +14,8 @@ export function yieldToInterface() {
 export function createYielder(signal) {
   let sliceStartedAt = Date.now();
   return async function yieldIfDue() {
-    if (Date.now() - sliceStartedAt >= SLICE_DURATION_MS) {
+    // The difference is negative after the clock is set back.
+    if (Math.abs(Date.now() - sliceStartedAt) >= SLICE_DURATION_MS) {
       await yieldToInterface();
       sliceStartedAt = Date.now();
     }

@@ -4,6 +4,7 @@ import { format } from 'date-fns/format';
 import { assertAvailableSpace } from './assertAvailableSpace.js';
 import { EXPORT_DIRECTORY } from './paths.js';
 import { toSafeFileName } from './toSafeFileName.js';
+import { tryRemoveFile } from './tryRemoveFile.js';
 import { createFileAtomically } from './writeFile.js';
 
 const KEPT_FILE_COUNT = 2;
@@ -20,7 +21,7 @@ function listNewestFirst(files) {
 }
 
 function removeOldestFiles(files, keptCount) {
-  for (const { path } of listNewestFirst(files).slice(keptCount)) files.remove(path);
+  for (const { path } of listNewestFirst(files).slice(keptCount)) tryRemoveFile(files, path);
 }
 
 // The user cannot reach earlier exports to delete them, so they give way when that makes room.
@@ -32,7 +33,7 @@ function reserveSpace(files, requiredBytes) {
       (sum, { path }) => sum + files.getSize(path),
       0,
     );
-    if (error.details.availableBytes + usedBytes >= requiredBytes) removeOldestFiles(files, 0);
+    if (usedBytes >= error.details.missingBytes) removeOldestFiles(files, 0);
     assertAvailableSpace(files, requiredBytes);
   }
 }
@@ -67,6 +68,6 @@ export async function createExportFile(services, options, createFile) {
 
 export function removeExpiredExportFiles({ files, clock }) {
   for (const { path, modifiedTime } of listNewestFirst(files)) {
-    if (clock.now() - modifiedTime > MAX_FILE_AGE_MS) files.remove(path);
+    if (clock.now() - modifiedTime > MAX_FILE_AGE_MS) tryRemoveFile(files, path);
   }
 }

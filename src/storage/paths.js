@@ -5,9 +5,12 @@ export const THUMBNAIL_DIRECTORY = 'thumbnails';
 export const BACKUP_DIRECTORY = 'backups';
 export const SNAPSHOT_DIRECTORY = 'snapshots';
 export const KEPT_STATE_DIRECTORY = 'kept';
-export const RECOVERY_DIRECTORY = 'recovery';
 export const EXPORT_DIRECTORY = 'exports';
 export const TEMPORARY_DIRECTORY = 'temporary';
+
+// While either file exists, the app starts on the recovery screen.
+export const RECOVERY_MARKER_PATH = 'recovery/started';
+export const UNSAVED_RECORDS_PATH = 'recovery/unsaved-records.json';
 
 export function getPhotoPath(fileName) {
   return `${PHOTO_DIRECTORY}/${fileName}`;

@@ -1,4 +1,5 @@
 import { createYielder } from './createYielder.js';
+import { tryRemoveFile } from './tryRemoveFile.js';
 import { writeFile } from './writeFile.js';
 
 const CHUNK_SIZE = 1024 * 1024;
@@ -27,7 +28,7 @@ export async function saveToDirectory(files, { path, fileName, mimeType }, taskO
     await writeFile(files, uri, (writer) => copyChunks(reader, writer, taskOptions));
     return directory.name;
   } catch (error) {
-    if (uri !== null) files.remove(uri);
+    if (uri !== null) tryRemoveFile(files, uri);
     throw error;
   } finally {
     reader.close();

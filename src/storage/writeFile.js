@@ -1,4 +1,5 @@
 import { TEMPORARY_DIRECTORY } from './paths.js';
+import { tryRemoveFile } from './tryRemoveFile.js';
 
 /** Calls `writeContent(writer)`, closes the writer and returns the callback's result. */
 export async function writeFile(files, path, writeContent) {
@@ -29,7 +30,7 @@ export async function createFileAtomically({ files, ids }, path, createFile) {
     await files.move(temporaryPath, path);
     return result;
   } finally {
-    files.remove(temporaryPath);
+    tryRemoveFile(files, temporaryPath);
   }
 }
 
@@ -42,6 +43,6 @@ export function writeFileAtomically(services, path, writeContent) {
 /** Deletes what interrupted writes left behind. Call it only while no write is running. */
 export function clearTemporaryFiles(files) {
   for (const fileName of files.list(TEMPORARY_DIRECTORY)) {
-    files.remove(`${TEMPORARY_DIRECTORY}/${fileName}`);
+    tryRemoveFile(files, `${TEMPORARY_DIRECTORY}/${fileName}`);
   }
 }

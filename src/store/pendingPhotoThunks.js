@@ -2,7 +2,7 @@
 // that is running as `{ monumentId, cameraLaunchedAt, photo }`. `cameraLaunchedAt` is null for the
 // gallery, and `photo` is null until the row is known. It is written before the camera opens and
 // before the file moves, and cleared after the row is saved.
-import { releasePhotoFile } from '../database/photoFileRepository.js';
+import { releasePhotoFiles } from '../database/photoFileRepository.js';
 import { PHOTO_DEFAULTS } from '../models/entities.js';
 import {
   findUnusedPhotoFileName,
@@ -64,7 +64,7 @@ export const commitPendingPhoto = () => async (dispatch, getState, services) => 
   if (isPhotoFileStored(services.files, photo)) await dispatch(attachPhoto(photo));
   await dispatch(requireSavedEdits());
   if (photo !== null && services.files.exists(getPhotoPath(photo.fileName))) {
-    await services.database.write((connection) => releasePhotoFile(connection, photo.fileName));
+    await services.database.write((connection) => releasePhotoFiles(connection, [photo.fileName]));
     await purgePhotoFiles(services);
   }
   await dispatch(updateSettings({ pendingPhoto: null }));

@@ -1,12 +1,13 @@
 import { discardKeptStates } from '../backup/keptStates.js';
 import { commitRestore, prepareRestore } from '../backup/restoreSource.js';
 import { scaleProgress } from '../storage/scaleProgress.js';
-import { overwriteRecords, requireSavedEdits } from './autosaveThunks.js';
+import { flushEdits, overwriteRecords } from './autosaveThunks.js';
+import { recordBackup, selectBackupVersion } from './backupVersions.js';
 import { dataChanged } from './changesSlice.js';
+import { selectUnsavedRecords } from './monumentSelectors.js';
 
 const replaceAllData = (source, taskOptions) => async (dispatch, getState, services) => {
-  // The state kept for undo is read from SQLite, so it would lack a pending edit.
-  await dispatch(requireSavedEdits());
+  await dispatch(flushEdits());
   const photoShare = source.photoEntries.size > 0 ? 0.8 : 0.4;
   const { dataset, report } = await prepareRestore(
     services,
@@ -15,7 +16,17 @@ const replaceAllData = (source, taskOptions) => async (dispatch, getState, servi
   );
   const keptStateId = source.file?.keptStateId;
   const commitOptions = { ...scaleProgress(taskOptions, photoShare, 1), keptStateId };
-  await dispatch(overwriteRecords(() => commitRestore(services, dataset, commitOptions)));
+  const dataVersion = await dispatch(
+    overwriteRecords(() => {
+      const unsavedRecords = selectUnsavedRecords(getState());
+      return commitRestore(services, dataset, { ...commitOptions, unsavedRecords });
+    }),
+  );
+  // After the restore of a complete backup, that backup holds the current data again.
+  const fileName = source.file?.fileName;
+  if (selectBackupVersion(getState(), fileName) > 0 && report.damagedPhotos.length === 0) {
+    await dispatch(recordBackup(fileName, dataVersion));
+  }
   return report;
 };
 

@@ -2,25 +2,25 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner.js';
-import { countMonumentsStoredAfter } from '../../database/datasetRepository.js';
+import { countMonumentsChangedSince } from '../../database/datasetRepository.js';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery.js';
 import { formatCount } from '../../models/formatQuantities.js';
 import { ROUTES } from '../../navigation/routes.js';
-import { selectSettings } from '../../store/settingsSlice.js';
+import { selectBackedUpVersion } from '../../store/backupVersions.js';
 
 export function BackupReminder() {
   const navigation = useNavigation();
-  const lastBackupAt = useSelector((state) => selectSettings(state).lastBackupAt);
+  const backedUpVersion = useSelector(selectBackedUpVersion);
   const { data: changedCount, isStale } = useDatabaseQuery(
     useCallback(
-      (connection) => countMonumentsStoredAfter(connection, lastBackupAt),
-      [lastBackupAt],
+      (connection) => countMonumentsChangedSince(connection, backedUpVersion),
+      [backedUpVersion],
     ),
   );
   if (isStale || !changedCount) return null;
 
   const message =
-    lastBackupAt === null
+    backedUpVersion === 0
       ? `${formatCount(changedCount, 'monument is', 'monuments are')} not in a backup`
       : `${formatCount(changedCount, 'monument')} changed since the last backup`;
   return (

@@ -156,14 +156,9 @@ describe('the catalogs list', () => {
   });
 
   test('counts the monuments changed since the last backup', async () => {
-    const records = [
-      buildRecord(),
-      buildRecord({ number: 2, updatedAt: '2027-05-03T08:00:00.000Z' }),
-    ];
-    const services = await createSeededServices({ records });
-    services.sqlite.query(
-      `INSERT INTO settings VALUES ('lastBackupAt', '"2027-05-02T08:00:00.000Z"')`,
-    );
+    const services = await createSeededServices({ records: DATASET.records });
+    services.sqlite.query(`INSERT INTO settings VALUES ('externalBackupVersion', '2')`);
+    services.sqlite.query(`UPDATE monumentVersions SET dataVersion = 2 WHERE id = 'monument-4'`);
     await launchApp(services);
     expectText('1 monument changed since the last backup');
   });

@@ -4,13 +4,15 @@ import {
   keepUnsavedRecords,
   recoverData,
 } from '../../../src/backup/recoverData.js';
+import { AppError } from '../../../src/models/AppError.js';
 import { backUpData } from '../../../src/store/backupThunks.js';
 import { createCatalog } from '../../../src/store/catalogThunks.js';
 import { takeSnapshot } from '../../../src/store/startAutoSnapshots.js';
 import { startSession } from '../../../src/store/startSession.js';
 import { createJpegBytes } from '../../fakes/imageBytes.js';
-import { startDevice } from '../../support/backupDriver.js';
+import { restoreContent, startDevice, undoRestore } from '../../support/backupDriver.js';
 import { buildCatalog, buildRecord } from '../../support/builders.js';
+import { buildDataFile } from '../../support/dataFiles.js';
 import { readDeviceState } from '../../support/deviceState.js';
 import { createRandomDataset, describeBytes } from '../../support/randomDataset.js';
 
@@ -117,4 +119,45 @@ test('kept unsaved records lead the next start to recovery, which saves them', a
   await keepUnsavedRecords(session.services, [buildRecord({ shape: 'stele' })]);
   await expect(startSession(session.services)).rejects.toMatchObject({ code: 'DATABASE_CORRUPT' });
   expect((await corruptAndRecover(session)).monuments).toMatchObject([{ shape: 'stele' }]);
+});
+
+test('an unreadable file of unsaved records does not block the recovery', async () => {
+  const session = await startWithSnapshot();
+  const { files } = session.services;
+  await keepUnsavedRecords(session.services, [buildRecord()]);
+  const { readText } = files;
+  files.readText = (path) =>
+    path.startsWith('recovery/')
+      ? Promise.reject(new AppError('FILE_UNREADABLE', 'EIO'))
+      : readText(path);
+  expect(getCatalogNames(await corruptAndRecover(session))).toEqual(['Old Hill']);
+});
+
+test('an unsaved record whose number is the highest allowed one wraps around', async () => {
+  const records = [buildRecord({ number: 999_999_999 })];
+  const session = await startWithSnapshot({ ...ONE_MONUMENT, records });
+  const state = await corruptAndRecover(session, [
+    buildRecord({ id: 'newer', number: 999_999_999 }),
+  ]);
+  expect(state.monuments.at(-1)).toMatchObject({ id: 'newer', number: 1 });
+});
+
+test('a snapshot past the limit of a catalog is still offered', async () => {
+  const { services } = await startDevice();
+  const document = buildDataFile();
+  for (let number = 8; document.monuments.length <= 10_000; number += 1) {
+    document.monuments.push({ ...document.monuments[0], id: `m${number}`, number });
+  }
+  services.files.addFile('snapshots/snapshot-1-monuments-10001.json', JSON.stringify(document));
+  expect((await findRecoverySource(services)).dataset.records.length).toBe(10_001);
+});
+
+test('a restore can still be undone after a recovery', async () => {
+  const session = await startDevice(createRandomDataset(1));
+  const expectedState = readDeviceState(session.services);
+  await restoreContent(session, buildDataFile());
+  await session.store.dispatch(takeSnapshot());
+  await corruptAndRecover(session);
+  await undoRestore(await startSession(session.services));
+  expect(readDeviceState(session.services)).toEqual(expectedState);
 });

@@ -52,6 +52,7 @@ test.each([
   ['a photo', 'NOT_A_BACKUP', () => createJpegBytes()],
   ['other JSON', 'NOT_A_BACKUP', () => ({ type: 'FeatureCollection' })],
   ['a workbook', 'NOT_A_BACKUP', () => zipEntries({ 'xl/workbook.xml': '<workbook/>' })],
+  ['a backup that was zipped once more', 'NESTED_ARCHIVE', () => zipEntries({ 'backup.zip': zipEntries(dataEntry) })],
   ['two backups', 'SEVERAL_BACKUPS', () => zipEntries({ 'a/data.json': '', 'b/data.json': '' })],
   ['a truncated archive', 'ARCHIVE_DAMAGED', () => zipEntries(dataEntry).slice(0, -30)],
   ['a changed letter', 'ARCHIVE_DAMAGED', () => editArchive(dataEntry, (bytes) => bytes.write('G', bytes.indexOf('granite')))],
@@ -60,7 +61,8 @@ test.each([
   ['UTF-16', 'WRONG_ENCODING', () => Buffer.from('\uFEFF{}', 'utf16le')],
   ['a missing list', 'MISSING_LIST', () => editDataFile((file) => delete file.persons)],
   ['a null entity', 'INVALID_VALUE', () => editDataFile((file) => file.persons.push(null))],
-  ['a monument id with a slash', 'INVALID_VALUE', () => editDataFile((file) => (file.monuments[0].id = '../x'))],
+  ['a name that is blank once stored', 'INVALID_VALUE', () => editDataFile((file) => (file.catalogs[0].name = '\u200E'))],
+  ['a time past the year 9999 in UTC', 'INVALID_VALUE', () => editDataFile((file) => (file.catalogs[0].updatedAt = '9999-12-31T23:59:59-05:00'))],
   ['a time that is none', 'INVALID_VALUE', () => editDataFile((file) => (file.catalogs[0].updatedAt = 'today'))],
   ['a missing catalog', 'DANGLING_REFERENCE', () => editDataFile((file) => file.catalogs.pop())],
   ['a missing monument', 'DANGLING_REFERENCE', () => editDataFile((file) => file.monuments.pop())],
@@ -99,5 +101,13 @@ test('too little space for the photos is named with the amount', async () => {
   );
   expect(getErrorMessage(error, REFUSAL_MESSAGES)).toBe(
     'Not enough space on this device. Free 2.1 MB and try again.',
+  );
+});
+
+test('the amount to free includes what the reserve lacks', async () => {
+  const archive = zipEntries({ ...dataEntry, 'photos/monument-1_1.jpg': new Uint8Array(3e6) });
+  const error = await getRefusal(archive, ({ files }) => files.setAvailableSpace(50e6));
+  expect(getErrorMessage(error, REFUSAL_MESSAGES)).toBe(
+    'Not enough space on this device. Free 57.9 MB and try again.',
   );
 });

@@ -1,4 +1,5 @@
 import { unzipSync } from 'fflate';
+import { AppError } from '../../../src/models/AppError.js';
 import { restoreSource } from '../../../src/store/restoreThunks.js';
 import { createJpegBytes } from '../../fakes/imageBytes.js';
 import {
@@ -162,6 +163,19 @@ describe.each([
     expect(report).toMatchObject({ monumentCount: 1, damagedPhotos: [{ number: 7, position: 1 }] });
     expect(session.services.files.list('photos')).toEqual([]);
   });
+});
+
+test('an unreadable stored photo gives way to the one in the file', async () => {
+  const session = await startDevice();
+  const { files } = session.services;
+  files.addFile(PHOTO_PATH, PHOTO_BYTES);
+  const { openReader } = files;
+  files.openReader = (path) => {
+    if (path === PHOTO_PATH) throw new AppError('FILE_UNREADABLE', 'EIO');
+    return openReader(path);
+  };
+  await restoreContent(session, buildArchive({ photoFields: {} }));
+  expect(files.getBytes('photos/monument-1_2.jpg')).toEqual(PHOTO_BYTES);
 });
 
 test('a photo that was damaged before re-zipping is named', async () => {

@@ -3,7 +3,7 @@ import { writeSnapshot } from '../../../src/backup/writeSnapshot.js';
 import { readDataset } from '../../../src/database/readDataset.js';
 import { flushEdits } from '../../../src/store/autosaveThunks.js';
 import { removeCatalog } from '../../../src/store/catalogThunks.js';
-import { monumentChanged } from '../../../src/store/monumentsSlice.js';
+import { childDeleted, monumentChanged } from '../../../src/store/monumentsSlice.js';
 import { createMonument, loadMonument, removeMonument } from '../../../src/store/monumentThunks.js';
 import { startDevice } from '../../support/backupDriver.js';
 import { buildCatalog, buildRecord } from '../../support/builders.js';
@@ -123,6 +123,18 @@ test('a snapshot that waits for a timer finishes on backgrounding', async () => 
   jest.setSystemTime(Date.now() + 1000);
   await makeChanges(session, 20);
   expect(listSequenceNumbers(session)).toEqual([]);
+  await visitBackground(session);
+  expect(listSequenceNumbers(session)).toEqual([1]);
+});
+
+test('a slow deletion of a photo does not hold up the background snapshot', async () => {
+  const records = [buildRecord({ photos: [{}] })];
+  const session = await startDevice({ catalogs: [buildCatalog()], records, snippets: [] });
+  await session.store.dispatch(loadMonument('monument-1'));
+  session.services.files.remove = () => jest.setSystemTime(Date.now() + 100);
+  session.store.dispatch(
+    childDeleted({ monumentId: 'monument-1', collection: 'photos', id: 'monument-1-photo-1' }),
+  );
   await visitBackground(session);
   expect(listSequenceNumbers(session)).toEqual([1]);
 });

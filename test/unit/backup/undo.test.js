@@ -62,6 +62,19 @@ test('the kept state has an edit that was pending', async () => {
   expect(monuments.find(({ id }) => id === monumentId).shape).toBe('obelisk');
 });
 
+test('an edit that cannot be saved is kept and does not block a restore', async () => {
+  const session = await startDevice(DATASET);
+  const monumentId = DATASET.records[0].monument.id;
+  await session.store.dispatch(loadMonument(monumentId));
+  // Another monument has number 2, so every save of this record fails.
+  session.store.dispatch(monumentChanged({ monumentId, changes: { number: 2, shape: 'obelisk' } }));
+  await restoreContent(session, buildDataFile());
+  await undoRestore(session);
+  await session.stop();
+  const { monuments } = readDeviceState(session.services);
+  expect(monuments.find(({ id }) => id === monumentId).shape).toBe('obelisk');
+});
+
 test('undo keeps a photo whose file has changed on disk', async () => {
   const session = await startDevice(DATASET);
   const path = getPhotoPath(listPhotos(DATASET)[0].fileName);

@@ -10,9 +10,8 @@ import { TaskProgress } from '../../../components/TaskProgress.js';
 import { useLongTask } from '../../../hooks/useLongTask.js';
 import { useServices } from '../../../hooks/useServices.js';
 import { ROUTES } from '../../../navigation/routes.js';
-import { saveToDirectory } from '../../../storage/saveToDirectory.js';
-import { backUpData } from '../../../store/backupThunks.js';
-import { BackupList, toSharedFile } from './BackupList.js';
+import { backUpData, deleteBackup, saveBackup } from '../../../store/backupThunks.js';
+import { BackupList } from './BackupList.js';
 import { BackupError, BackupReport, SaveOutcome } from './BackupOutcome.js';
 import { SnapshotStatus } from './SnapshotStatus.js';
 import { UndoCard } from './UndoCard.js';
@@ -39,11 +38,11 @@ export function BackupCard() {
 
   const saveTask = useLongTask(async (taskOptions, backup) => {
     setSavedDirectoryName(null);
-    setSavedDirectoryName(await saveToDirectory(files, toSharedFile(backup), taskOptions));
+    setSavedDirectoryName(await dispatch(saveBackup(backup, taskOptions)));
   });
 
-  function deleteBackup(backup) {
-    files.remove(backup.path);
+  async function handleDelete(backup) {
+    await dispatch(deleteBackup(backup));
     setReport(null);
     setBackups(listBackups(files));
   }
@@ -70,7 +69,7 @@ export function BackupCard() {
           isBusy={isBusy}
           onSave={saveTask.run}
           onRestore={openRestore}
-          onDelete={deleteBackup}
+          onDelete={handleDelete}
         />
         <Button title="Restore from backup" isDisabled={isBusy} onPress={openRestore} />
       </Card>

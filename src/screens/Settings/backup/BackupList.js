@@ -1,6 +1,6 @@
 import { Fragment, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ZIP_MIME_TYPE } from '../../../archive/createZipWriter.js';
+import { useDispatch } from 'react-redux';
 import {
   formatFileDetails,
   formatFileName,
@@ -14,11 +14,8 @@ import { Divider, ListRow } from '../../../components/ListRow.js';
 import { MenuButton } from '../../../components/MenuButton.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useServices } from '../../../hooks/useServices.js';
+import { shareBackup } from '../../../store/backupThunks.js';
 import { spacing } from '../../../theme/tokens.js';
-
-export function toSharedFile({ path, fileName }) {
-  return { path, fileName, mimeType: ZIP_MIME_TYPE };
-}
 
 function BackupRow({ backup, now, isBusy, onShare, onSave, onRestore, onDelete }) {
   const time = formatFileTime(backup, now);
@@ -55,8 +52,9 @@ function BackupRow({ backup, now, isBusy, onShare, onSave, onRestore, onDelete }
 }
 
 export function BackupList({ backups, isBusy, onSave, onRestore, onDelete }) {
-  const { sharing, clock } = useServices();
-  const shareAction = useAsyncAction(({ path }) => sharing.shareFile(path, ZIP_MIME_TYPE));
+  const dispatch = useDispatch();
+  const { clock } = useServices();
+  const shareAction = useAsyncAction((backup) => dispatch(shareBackup(backup)));
   // The backup outlives its sheet, so that a closing sheet keeps its text.
   const [selectedBackup, setSelectedBackup] = useState(null);
   const [isDeleting, setIsDeleting] = useState(false);

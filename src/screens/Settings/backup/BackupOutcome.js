@@ -52,7 +52,7 @@ export function BackupReport({ report }) {
         message={formatCount(report.monumentCount, 'monument') + photos}
       />
       <PhotoProblemBanner
-        title={`${formatPhotoSubject(missingPhotos.length)} missing from this device and the backup`}
+        title={`${formatPhotoSubject(missingPhotos.length)} missing or unreadable, and not in this backup. Keep your earlier backups.`}
         photos={missingPhotos}
       />
       <PhotoProblemBanner
