@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard.js';
 import { spacing } from '../theme/tokens.js';
 import { AppText } from './AppText.js';
 import { Button } from './Button.js';
@@ -6,8 +7,10 @@ import { ProgressBar } from './ProgressBar.js';
 
 /** Shows a running `useLongTask` result, with its percentage and a Cancel button. */
 export function TaskProgress({ title, task }) {
+  // Cancel appears where the button that started the task was.
+  const guardProps = useDoubleTapGuard(true);
   return (
-    <View style={styles.row}>
+    <View style={styles.row} {...guardProps}>
       <View style={styles.progress}>
         <View style={styles.row}>
           <AppText variant="label" style={styles.title}>

@@ -1,13 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { advanceTime, press } from '../../support/appDriver.js';
+import { isTouchCaptured } from '../../support/isTouchCaptured.js';
 import { launchInMonument } from '../../support/monumentDriver.js';
-
-/** Runs the capture phase of React Native's responder system, which fireEvent skips. */
-function isTouchCaptured(buttonName) {
-  let element = screen.getByRole('button', { name: buttonName });
-  while (element && !element.props.onStartShouldSetResponderCapture?.()) element = element.parent;
-  return element !== null;
-}
 
 test.each([
   [150, true],
