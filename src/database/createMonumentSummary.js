@@ -25,7 +25,7 @@ function createSearchColumns({ monument, persons, epitaphBlocks }) {
 }
 
 /** Returns the monumentSummaries row of `record`. */
-export function createMonumentSummary(record, storedAt) {
+export function createMonumentSummary(record) {
   const { monument, persons, photos, epitaphBlocks } = record;
   const [firstPerson] = persons;
   return {
@@ -42,7 +42,6 @@ export function createMonumentSummary(record, storedAt) {
     photoCount: photos.length,
     mainPhotoFileName: getMainPhoto(photos)?.fileName ?? null,
     hasEpitaph: hasEpitaphText(epitaphBlocks),
-    storedAt,
     ...createSearchColumns(record),
   };
 }

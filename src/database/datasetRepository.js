@@ -10,20 +10,11 @@ export async function countStoredData(connection) {
   return { ...counts };
 }
 
-/** Counts the monuments that changed on this device after `timestamp`; all of them for null. */
-export async function countMonumentsStoredAfter(connection, timestamp) {
-  const [{ monumentCount }] = await connection.getAll(
-    'SELECT count(*) AS monumentCount FROM monumentSummaries WHERE storedAt > ?',
-    [timestamp ?? ''],
-  );
-  return monumentCount;
-}
-
 /** Counts the monuments that were written after the data had `dataVersion`. */
 export async function countMonumentsChangedSince(connection, dataVersion) {
   const [{ monumentCount }] = await connection.getAll(
     `SELECT count(*) AS monumentCount FROM monumentVersions
-     WHERE dataVersion >= ? AND id IN (SELECT id FROM monuments)`,
+     WHERE dataVersion >= ? AND EXISTS (SELECT 1 FROM monuments WHERE id = monumentVersions.id)`,
     [dataVersion],
   );
   return monumentCount;

@@ -80,17 +80,16 @@ export async function saveRecordChanges(connection, { record, storedRecord, upda
     const changedChildren = children.filter((child) => !storedChildren.includes(child));
     await childTables[collection].upsert(connection, changedChildren);
   }
-  await summaryTable.upsert(connection, [createMonumentSummary(record, updatedAt)]);
+  await summaryTable.upsert(connection, [createMonumentSummary(record)]);
   await touchCatalog(connection, record.monument.catalogId, updatedAt);
   await incrementDataVersion(connection);
 }
 
 /**
  * Inserts or updates whole records in batches, with their timestamps as given, and deletes no row.
- * `storedAt` defaults to each monument's `updatedAt`. `afterPage(writtenCount)` is awaited between
- * batches.
+ * `afterPage(writtenCount)` is awaited between batches.
  */
-export async function upsertRecords(connection, records, { storedAt, afterPage } = {}) {
+export async function upsertRecords(connection, records, { afterPage } = {}) {
   for (let start = 0; start < records.length; start += RECORDS_PER_PAGE) {
     const page = records.slice(start, start + RECORDS_PER_PAGE);
     const dataset = flattenRecords(page);
@@ -98,10 +97,7 @@ export async function upsertRecords(connection, records, { storedAt, afterPage }
     for (const collection of CHILD_COLLECTIONS) {
       await childTables[collection].upsert(connection, dataset[collection]);
     }
-    await summaryTable.upsert(
-      connection,
-      page.map((record) => createMonumentSummary(record, storedAt ?? record.monument.updatedAt)),
-    );
+    await summaryTable.upsert(connection, page.map(createMonumentSummary));
     await afterPage?.(start + page.length);
   }
   await incrementDataVersion(connection);

@@ -105,7 +105,7 @@ CREATE TABLE snippets (
 CREATE TABLE settings (key TEXT PRIMARY KEY, value TEXT NOT NULL);
 
 -- Derived from a monument record, in the transaction that writes it. Lists, filters, search and
--- the plan read only this table. storedAt is when the record last changed on this device.
+-- the plan read only this table.
 CREATE TABLE monumentSummaries (
   id TEXT PRIMARY KEY REFERENCES monuments ON DELETE CASCADE,
   catalogId TEXT NOT NULL,
@@ -120,7 +120,6 @@ CREATE TABLE monumentSummaries (
   photoCount INTEGER NOT NULL,
   mainPhotoFileName TEXT,
   hasEpitaph INTEGER NOT NULL,
-  storedAt TEXT NOT NULL,
   ${SIGNATURE_COLUMNS.map((column) => `${column} INTEGER NOT NULL`).join()},
   indexedNames TEXT NOT NULL,
   indexedText TEXT NOT NULL
@@ -130,11 +129,12 @@ CREATE INDEX summariesByNumber ON monumentSummaries (
   catalogId, number, condition, hasEpitaph, photoCount, lat, lon, ${SIGNATURE_COLUMNS.join()}
 );
 CREATE INDEX summariesByProgress ON monumentSummaries (catalogId, hasEpitaph, photoCount);
-CREATE INDEX summariesByStoredAt ON monumentSummaries (storedAt);
 
 -- The data version at which each monument was last written or deleted. It lets a snapshot read
--- pages between saves, and then read again only the monuments that changed meanwhile.
+-- pages between saves, and then read again only the monuments that changed meanwhile. It also
+-- tells which monuments changed since a backup.
 CREATE TABLE monumentVersions (id TEXT PRIMARY KEY, dataVersion INTEGER NOT NULL) WITHOUT ROWID;
+CREATE INDEX monumentsByVersion ON monumentVersions (dataVersion);
 ${createVersionTrigger('INSERT', 'new')}
 ${createVersionTrigger('UPDATE', 'new')}
 ${createVersionTrigger('DELETE', 'old')}

@@ -22,5 +22,5 @@ export const childTables = {
 
 export const summaryTable = defineTable(
   'monumentSummaries',
-  createMonumentSummary(createEmptyRecord(MONUMENT_DEFAULTS), ''),
+  createMonumentSummary(createEmptyRecord(MONUMENT_DEFAULTS)),
 );

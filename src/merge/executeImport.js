@@ -87,15 +87,15 @@ export function commitImport(services, plan, { catalog, changes }, { signal, onP
   }
 
   return commitWithUndo(services, { replacedBy: 'import', signal }, async (connection) => {
-    const storedAt = new Date(services.clock.now()).toISOString();
+    const updatedAt = new Date(services.clock.now()).toISOString();
     await assertPlanIsCurrent(connection, plan);
-    await saveCatalog(connection, { ...catalog, updatedAt: storedAt });
+    await saveCatalog(connection, { ...catalog, updatedAt });
     await releaseNumbers(connection, movedIds);
     // A backup hashes every file that is newer than its row, so a filled photo gets a new row.
     await deletePhotoRows(
       connection,
       changes.flatMap((change) => change.filledPhotoIds),
     );
-    await upsertRecords(connection, records, { storedAt, afterPage });
+    await upsertRecords(connection, records, { afterPage });
   });
 }

@@ -1,4 +1,5 @@
-import { countMonumentsStoredAfter } from '../../../src/database/datasetRepository.js';
+import { countMonumentsChangedSince } from '../../../src/database/datasetRepository.js';
+import { getDataVersion } from '../../../src/database/settingsRepository.js';
 import { importCatalog } from '../../../src/store/mergeThunks.js';
 import { monumentChanged } from '../../../src/store/monumentsSlice.js';
 import { openMonument } from '../../../src/store/monumentThunks.js';
@@ -162,13 +163,11 @@ test('two monuments swap their numbers in one transaction', async () => {
 });
 
 test('the backup reminder counts the monuments that an import changed', async () => {
-  await device.services.database.write((connection) =>
-    connection.run("UPDATE monumentSummaries SET storedAt = '2020-01-01'"),
-  );
+  const dataVersion = await device.services.database.read(getDataVersion);
   const oldRecord = { number: 7, updatedAt: '2019-01-01T00:00:00.000Z' };
   await importFile(device, await createSentFile(buildDataset([oldRecord])));
   const monumentCount = await device.services.database.read((connection) =>
-    countMonumentsStoredAfter(connection, '2021-01-01'),
+    countMonumentsChangedSince(connection, dataVersion),
   );
   expect(monumentCount).toBe(1);
 });
