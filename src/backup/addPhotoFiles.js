@@ -53,7 +53,9 @@ async function extractPhotos(services, source, extractions, result, { signal, on
         result.photosById.set(photo.id, { ...photo, ...description });
         result.addedCount += 1;
       } catch (error) {
-        if (error.code !== 'ARCHIVE_DAMAGED') throw error;
+        if (!['ARCHIVE_DAMAGED', 'FILE_UNREADABLE'].includes(error.code)) throw error;
+        // This throws when the whole archive is gone, as after the removal of a memory card.
+        reader.read(0, 1);
         result.damagedPhotos.push(photo);
         await options.yieldIfDue();
       }

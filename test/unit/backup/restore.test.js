@@ -178,6 +178,34 @@ test('an unreadable stored photo gives way to the one in the file', async () => 
   expect(files.getBytes('photos/monument-1_2.jpg')).toEqual(PHOTO_BYTES);
 });
 
+describe('a read error', () => {
+  async function restoreWithReadErrors(isUnreadable) {
+    const session = await startDevice();
+    const source = await openContent(session, buildArchive());
+    const { files } = session.services;
+    const reader = files.openReader(source.path);
+    files.openReader = () => ({
+      ...reader,
+      read(offset, length) {
+        if (isUnreadable(offset)) throw new AppError('FILE_UNREADABLE', 'EIO');
+        return reader.read(offset, length);
+      },
+    });
+    return session.store.dispatch(restoreSource(source));
+  }
+
+  test('inside one photo names that photo', async () => {
+    const report = await restoreWithReadErrors((offset) => offset > 0);
+    expect(report.damagedPhotos).toMatchObject([{ number: 7 }]);
+  });
+
+  test('in the whole file stops the restore', async () => {
+    await expect(restoreWithReadErrors(() => true)).rejects.toMatchObject({
+      code: 'FILE_UNREADABLE',
+    });
+  });
+});
+
 test('a photo that was damaged before re-zipping is named', async () => {
   const report = await restoreContent(await startDevice(), buildArchive({ bytes: OTHER_BYTES }));
   expect(report.damagedPhotos).toMatchObject([{ catalogName: 'Riverside', number: 7 }]);
