@@ -1,13 +1,21 @@
-import { MERGEABLE_FIELDS, toComparableText } from './mergeableFields.js';
+import { MERGEABLE_FIELDS, toComparableLines } from './mergeableFields.js';
 
-/** Returns `localText` followed by `incomingText`, without repeating one that the other holds. */
+/** Returns the index of the first line of `text` that `otherText` lacks, or -1. */
+function findFirstNewLine(text, otherText) {
+  const knownLines = new Set(['', ...toComparableLines(otherText)]);
+  return toComparableLines(text).findIndex((line) => !knownLines.has(line));
+}
+
+/**
+ * Returns `localText` followed by `incomingText` from its first new line on. A known line after
+ * that one stays, as it can complete it: "South side:" followed by "cracked".
+ */
 function combineTexts(localText, incomingText) {
-  const [localLines, incomingLines] = [localText, incomingText].map(
-    (text) => `\n${toComparableText(text)}\n`,
-  );
-  if (localLines.includes(incomingLines)) return localText;
-  if (incomingLines.includes(localLines)) return incomingText;
-  return `${localText.trimEnd()}\n${incomingText.trim()}`;
+  const startIndex = findFirstNewLine(incomingText, localText);
+  if (startIndex === -1) return localText;
+  if (findFirstNewLine(localText, incomingText) === -1) return incomingText;
+  const addedText = incomingText.split('\n').slice(startIndex).join('\n');
+  return `${localText.trimEnd()}\n${addedText.trim()}`;
 }
 
 function applyChoice(entity, incoming, { name, columns }, choice) {

@@ -9,6 +9,10 @@ export function toComparableText(text) {
   return normalizeText(text).trim();
 }
 
+export function toComparableLines(text) {
+  return text.split('\n').map(toComparableText);
+}
+
 function defineField(name, getValue, columns = [name]) {
   return { name, columns, getValue, isCombinable: false };
 }
@@ -21,8 +25,13 @@ function defineText(name) {
   return defineField(name, (entity) => toComparableText(entity[name]) || null);
 }
 
+// Devices that each keep both texts get the same lines in different orders.
+function getNotesValue(text) {
+  return [...new Set(toComparableLines(text))].sort().join('\n').trim() || null;
+}
+
 function defineNotes(name) {
-  return { ...defineText(name), isCombinable: true };
+  return { ...defineField(name, (entity) => getNotesValue(entity[name])), isCombinable: true };
 }
 
 function defineDate(name, computedColumn) {

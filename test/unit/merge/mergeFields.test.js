@@ -125,6 +125,23 @@ describe('differences', () => {
     expect(await mergeVersions({ remarks: 'Leans\nIvy' }, { remarks: 'Ivy' }, 'both')).toBeNull();
   });
 
+  test('does not repeat the lines that both notes start with', async () => {
+    const [local, incoming] = [{ remarks: 'Leans\nIvy' }, { remarks: 'Leans\nCracked' }];
+    const record = await mergeVersions(local, incoming, 'both');
+    expect(record.monument.remarks).toBe('Leans\nIvy\nCracked');
+  });
+
+  test('keeps a repeated line that completes a new one', async () => {
+    const [local, incoming] = [{ remarks: 'North:\ncracked' }, { remarks: 'South:\ncracked' }];
+    const record = await mergeVersions(local, incoming, 'both');
+    expect(record.monument.remarks).toBe('North:\ncracked\nSouth:\ncracked');
+  });
+
+  test('does not ask about notes whose lines only differ in order', async () => {
+    const [local, incoming] = [{ remarks: 'Leans\nIvy' }, { remarks: 'Ivy\nLeans' }];
+    expect(await listDifferingFields(local, incoming)).toEqual([]);
+  });
+
   test('refuses to decide a difference that has no choice', async () => {
     const plan = await planRecords([{ material: 'granite' }], [{ material: 'marble' }]);
     await expect(applyChoices(plan, new Map(), {})).rejects.toMatchObject({
