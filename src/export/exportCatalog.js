@@ -1,4 +1,6 @@
 import { ZIP_MIME_TYPE } from '../archive/createZipWriter.js';
+import { listPhotos, replacePhotos } from '../backup/datasets.js';
+import { inspectPhotoFiles } from '../backup/inspectPhotoFiles.js';
 import { getCatalog } from '../database/catalogRepository.js';
 import { getExportCounts } from '../database/exportQueries.js';
 import { listCatalogRecords } from '../database/monumentRepository.js';
@@ -45,14 +47,26 @@ const FORMATS = {
 async function readCatalog(connection, catalogId, { signal, onProgress }) {
   const yieldIfDue = createYielder(signal);
   const catalog = await getCatalog(connection, catalogId);
-  const { monumentCount, photoBytes } = await getExportCounts(connection, catalogId);
+  const { monumentCount } = await getExportCounts(connection, catalogId);
   const records = await listCatalogRecords(connection, catalogId, {
     afterPage(readCount) {
       onProgress(readCount / monumentCount);
       return yieldIfDue();
     },
   });
-  return { catalog, records, photoBytes };
+  return { catalog, records };
+}
+
+/** Returns `records` without the checksums that no longer fit a file, and the size of all files. */
+async function inspectRecordPhotos(services, records, { signal }) {
+  const photos = listPhotos({ records });
+  const { changedPhotos, sizeBytes } = await inspectPhotoFiles(
+    services,
+    photos,
+    createYielder(signal),
+  );
+  const changedPhotosById = new Map(changedPhotos.map((photo) => [photo.id, photo]));
+  return { records: replacePhotos(records, changedPhotosById), requiredBytes: sizeBytes };
 }
 
 /**
@@ -65,15 +79,18 @@ export async function exportCatalog(services, options, taskOptions = {}) {
   const { write, nameSuffix = '', extension, mimeType, readShare, hasPhotoFiles } = FORMATS[format];
   const { database, files, clock } = services;
 
-  const { catalog, records, photoBytes } = await database.read((connection) =>
+  const { catalog, records: storedRecords } = await database.read((connection) =>
     readCatalog(connection, catalogId, scaleProgress(taskOptions, 0, readShare)),
   );
+  const { records, requiredBytes } = hasPhotoFiles
+    ? await inspectRecordPhotos(services, storedRecords, taskOptions)
+    : { records: storedRecords, requiredBytes: 0 };
   const exportedAt = clock.now();
   const baseName = formatDatedName(catalog.name, exportedAt);
   const content = { catalog, records, rowMode, hasPhotoNames, exportedAt, baseName, files };
   const file = await createExportFile(
     services,
-    { baseName: baseName + nameSuffix, extension, requiredBytes: hasPhotoFiles ? photoBytes : 0 },
+    { baseName: baseName + nameSuffix, extension, requiredBytes },
     (path) =>
       writeFile(files, path, (writer) =>
         write(writer, content, scaleProgress(taskOptions, readShare, 1)),

@@ -111,10 +111,15 @@ export function createHeader(catalog, record) {
         createEmptyElement('authority'),
         createTextElement('idno', formatMonumentName(monument), { type: 'filename' }),
       ]),
+      createElement('notesStmt', [createTextElement('note', catalog.notes, { type: 'catalog' })]),
       createElement('sourceDesc', [createManuscriptDescription(catalog, monument)]),
     ]),
     createElement('profileDesc', [
       createElement('particDesc', [createElement('listPerson', persons.map(createPerson))]),
+    ]),
+    createElement('revisionDesc', [
+      createEmptyElement('change', { type: 'updated', when: monument.updatedAt }),
+      createEmptyElement('change', { type: 'created', when: monument.createdAt }),
     ]),
   ]);
 }

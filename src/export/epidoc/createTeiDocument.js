@@ -47,14 +47,16 @@ function createBody(monument, blocks) {
   ]);
 }
 
+function createGraphic(photo, isMain) {
+  const attributes = { url: getPhotoEntryName(photo), n: isMain ? 'main' : null };
+  if (photo.takenAt === '') return createEmptyElement('graphic', attributes);
+  const date = createTextElement('date', photo.takenAt, { type: 'taken' });
+  return createElement('graphic', [createElement('desc', [date])], attributes);
+}
+
 function createFacsimile(photos) {
   const mainPhoto = getMainPhoto(photos);
-  const graphics = photos.map((photo) =>
-    createEmptyElement('graphic', {
-      url: getPhotoEntryName(photo),
-      n: photo === mainPhoto ? 'main' : null,
-    }),
-  );
+  const graphics = photos.map((photo) => createGraphic(photo, photo === mainPhoto));
   return createElement('facsimile', graphics);
 }
 

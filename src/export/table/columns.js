@@ -6,8 +6,9 @@ import {
   formatComputedMark,
   formatEpitaph,
   formatPerBlock,
-  formatPerLine,
+  formatPerPerson,
   formatPersonNotes,
+  formatPerPhoto,
 } from './formatCells.js';
 
 const defineColumn = (header, width, getValue) => ({ header, width, getValue });
@@ -16,7 +17,7 @@ const defineMonumentColumn = (header, width, field) =>
   defineColumn(header, width, (row) => row.monument[field]);
 
 const definePersonColumn = (header, width, getText) =>
-  defineColumn(header, width, (row) => formatPerLine(row.persons, getText));
+  defineColumn(header, width, (row) => formatPerPerson(row.persons, getText));
 
 const defineBlockColumn = (header, width, getText) =>
   defineColumn(header, width, (row) => formatPerBlock(row.epitaphBlocks, getText));
@@ -46,17 +47,17 @@ const NAME_COLUMNS = [
   definePersonColumn('GivenName', 18, (person) => person.givenName),
   definePersonColumn('Surname', 18, (person) => person.surname),
   definePersonColumn('FatherName', 18, (person) => person.fatherName),
-  definePersonColumn('Sex', 10, (person) => SEX_LABELS[person.sex]),
+  definePersonColumn('Sex', 13, (person) => SEX_LABELS[person.sex]),
 ];
 
 const DATE_AND_EPITAPH_COLUMNS = [
-  definePersonColumn('BirthDate', 12, (person) => person.birthDate),
-  definePersonColumn('DeathDate', 12, (person) => person.deathDate),
+  definePersonColumn('BirthDate', 15, (person) => person.birthDate),
+  definePersonColumn('DeathDate', 15, (person) => person.deathDate),
   defineColumn('Epitaph', 52, (row) => formatEpitaph(row.epitaphBlocks)),
 ];
 
 const PHOTOS_COLUMN = defineColumn('Photos', 44, (row) =>
-  formatPerLine(row.photos, (photo) => photo.fileName),
+  formatPerPhoto(row.photos, (photo) => photo.fileName),
 );
 
 const REMARKS_COLUMN = defineMonumentColumn('Remarks', 36, 'remarks');
@@ -89,7 +90,7 @@ const PHOTO_DETAIL_COLUMNS = [
     ...defineColumn('MainPhoto', 44, (row) => getMainPhoto(row.photos)?.fileName ?? ''),
     getUrl: (row) => getMainPhoto(row.photos)?.url,
   },
-  defineColumn('PhotoTakenAt', 26, (row) => formatPerLine(row.photos, (photo) => photo.takenAt)),
+  defineColumn('PhotoTakenAt', 26, (row) => formatPerPhoto(row.photos, (photo) => photo.takenAt)),
 ];
 
 const RECORD_COLUMNS = [

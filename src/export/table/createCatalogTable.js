@@ -14,9 +14,10 @@ const LEGEND_ROWS = [
     'Year-month-day, as far as known. “yes” under BirthDateComputed or DeathDateComputed means that the date was converted from the Hebrew date, not read on the stone.',
   ],
   [
-    'Several persons or photos',
-    'Within one cell, each has a line, in the same order in every column.',
+    'Several persons',
+    'Where persons share a row, (1), (2) and so on tell whose name or date a value is.',
   ],
+  ['Several photos', 'Within one cell, each has a line, in the same order in every column.'],
   [
     'Epitaph',
     'Each text begins with its place on the monument, such as [front], and its lines are numbered. A text too long for one cell continues in Epitaph_2.',

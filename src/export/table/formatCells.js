@@ -23,12 +23,24 @@ export function formatPerBlock(blocks, getText) {
   return blocks.map((block) => `[${block.placement}] ${getText(block)}`.trimEnd()).join('\n');
 }
 
-/** Line n belongs to item n in every column, so an empty value leaves an empty line. */
-export function formatPerLine(items, getText) {
-  return items.map(getText).join('\n').trimEnd();
+/** Line n belongs to photo n in every column, so an empty value leaves an empty line. */
+export function formatPerPhoto(photos, getText) {
+  return photos.map(getText).join('\n').trimEnd();
 }
 
-/** Notes can have line breaks of their own, so those of several persons are numbered. */
+/**
+ * Each value of several persons ends in its person's number, because a name that wraps shifts the
+ * lines of its cell. As a suffix, the number leaves the column sortable.
+ */
+export function formatPerPerson(persons, getText) {
+  if (persons.length === 1) return getText(persons[0]);
+  return persons
+    .map(getText)
+    .flatMap((text, index) => (text === '' ? [] : `${text} (${index + 1})`))
+    .join('\n');
+}
+
+/** Notes can have line breaks of their own, so their person's number comes first. */
 export function formatPersonNotes(persons) {
   if (persons.length === 1) return persons[0].notes;
   return persons

@@ -5,8 +5,11 @@ import { escapeXml, XML_DECLARATION } from '../escapeXml.js';
 const HYPERLINK_TYPE =
   'http://schemas.openxmlformats.org/officeDocument/2006/relationships/hyperlink';
 
+// Excel's limit for a sheet. A cell past it keeps its text.
+const MAX_LINK_COUNT = 65_530;
+
 export function findLinks({ columns, rows }) {
-  return columns.flatMap((column, columnIndex) => {
+  const links = columns.flatMap((column, columnIndex) => {
     if (!column.getUrl) return [];
     const columnName = utils.encode_col(columnIndex);
     return rows
@@ -16,6 +19,7 @@ export function findLinks({ columns, rows }) {
       }))
       .filter(({ target }) => target !== undefined);
   });
+  return links.slice(0, MAX_LINK_COUNT);
 }
 
 export function formatHyperlinks(links) {

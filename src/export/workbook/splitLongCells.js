@@ -1,5 +1,5 @@
 // Excel's limit, in UTF-16 code units.
-export const MAX_CELL_LENGTH = 32_767;
+const MAX_CELL_LENGTH = 32_767;
 
 // A combining mark, or the second half of a surrogate pair.
 const CONTINUATION = /^[\p{M}\uDC00-\uDFFF]/u;

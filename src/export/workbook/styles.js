@@ -1,4 +1,5 @@
 // The free edition of xlsx writes no cell styles, so this replaces its xl/styles.xml.
+import { PLACEMENTS } from '../../models/enums.js';
 import { XML_DECLARATION } from '../escapeXml.js';
 
 /** Indexes into cellXfs. */
@@ -33,11 +34,16 @@ ${formatTextStyle(1, 2)}
 </styleSheet>`;
 
 const HEBREW_LETTER = /[א-ת]/;
-const LINE_STARTING_IN_HEBREW = /^[^\p{L}\n]*[א-ת]/gmu;
+const BLOCK_HEADER = new RegExp(`^\\[(${PLACEMENTS.join('|')})\\]`, 'gm');
+const LINE_UP_TO_FIRST_LETTER = /^[^\p{L}\n]*\p{L}/gmu;
 
-/** A cell has one direction, so it reads right to left when at least half of its lines do. */
+/**
+ * A cell has one direction: right to left when at least half of its lines start with a Hebrew
+ * letter. Block headers and lines without a letter, such as "3 [...]", do not count.
+ */
 export function getTextStyle(text) {
   if (!HEBREW_LETTER.test(text)) return STYLES.text;
-  const hebrewLineCount = text.match(LINE_STARTING_IN_HEBREW)?.length ?? 0;
-  return 2 * hebrewLineCount >= text.split('\n').length ? STYLES.rightToLeftText : STYLES.text;
+  const lineStarts = text.replace(BLOCK_HEADER, '').match(LINE_UP_TO_FIRST_LETTER);
+  const hebrewLineCount = lineStarts.filter((start) => HEBREW_LETTER.test(start)).length;
+  return 2 * hebrewLineCount >= lineStarts.length ? STYLES.rightToLeftText : STYLES.text;
 }

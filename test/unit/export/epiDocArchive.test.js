@@ -52,6 +52,23 @@ describe('a document', () => {
     );
   });
 
+  test('has the notes of the catalog', () => {
+    const { xml } = createTeiDocument(buildCatalog({ notes: 'Walled' }), buildRecord());
+    expect(xml).toContain('<note type="catalog">Walled</note>');
+  });
+
+  test('dates the record', () => {
+    expect(createCompactXml({ updatedAt: '2027-05-02T09:00:00.000Z' })).toContain(
+      '<change type="updated" when="2027-05-02T09:00:00.000Z"/><change type="created" when="2027-05-01T08:00:00.000Z"/>',
+    );
+  });
+
+  test('dates a photo', () => {
+    expect(createCompactXml({ photos: [{}] })).toContain(
+      '<desc><date type="taken">2027-05-01T08:00:00.000Z</date></desc></graphic>',
+    );
+  });
+
   test('of a random record is well formed and has its text fields', () => {
     const { catalogs, records } = createRandomDataset(1, { catalogCount: 1, monumentCount: 40 });
     for (const record of records) {
@@ -74,7 +91,7 @@ describe('the archive', () => {
 
   test('names photos as the export with photos does', async () => {
     const { texts } = await exportArchive([{ photos: [{}] }]);
-    expect(texts['0001.xml']).toContain('<graphic url="photos/0001_1.jpg" n="main"/>');
+    expect(texts['0001.xml']).toContain('<graphic url="photos/0001_1.jpg" n="main">');
   });
 
   test('names no photo when photo names are switched off', async () => {

@@ -1,5 +1,8 @@
+import { crc32 } from 'node:zlib';
 import { unzipSync } from 'fflate';
+import { readZipDirectory } from '../../../src/archive/readZipDirectory.js';
 import { readWorkbook } from '../../support/exportReaders.js';
+import { describeBytes } from '../../support/randomDataset.js';
 import { createDevice, runExport } from './exportHelpers.js';
 
 const WORKBOOK_NAME = 'Old Hill 2027-05-20.xlsx';
@@ -39,6 +42,16 @@ test('a photo keeps its bytes', async () => {
   expect(entries['photos/0042_1.jpg']).toEqual(services.files.getBytes('photos/a_9.jpg'));
 });
 
+test('a photo that changed without changing its size gets a right checksum', async () => {
+  const services = await createDevice([{ photos: [describeBytes(Uint8Array.of(1, 2, 3))] }]);
+  services.sqlite.query('UPDATE photos SET insertedAt = 0');
+  const changedBytes = Uint8Array.of(1, 2, 4);
+  services.files.addFile('photos/monument-1_1.jpg', changedBytes);
+  const { file } = await exportArchive(services);
+  const [entry] = await readZipDirectory(services.files.openReader(file.path), async () => {});
+  expect(entry.crc32).toBe(crc32(changedBytes));
+});
+
 test('the workbook uses the exported names, also when photo names are switched off', async () => {
   const { rows } = await exportArchive(await createDevice(MONUMENTS), { hasPhotoNames: false });
   expect(rows[1]).toMatchObject({ Photos: '0042_1.jpg\n0042_2.jpg', MainPhoto: '0042_2.jpg' });
@@ -71,6 +84,13 @@ describe('a missing photo file', () => {
     expect(rows[1].Photos).toBe('0042_1.jpg\n0042_2.jpg (missing)');
   });
 
+  test('needs no space', async () => {
+    const services = await createDevice([{ photos: [{ sizeBytes: 2e9 }] }]);
+    services.files.remove('photos/monument-1_1.jpg');
+    services.files.setAvailableSpace(1e9);
+    expect((await exportArchive(services)).rows).toHaveLength(1);
+  });
+
   test('is not linked', async () => {
     const { sheet } = await exportWithMissingPhoto();
     expect(getLinkTargets(sheet)).toEqual(['photos/12345_1.jpg']);
@@ -78,10 +98,11 @@ describe('a missing photo file', () => {
 });
 
 test('photos that cannot fit are refused before anything is written', async () => {
-  const services = await createDevice([{ photos: [{ sizeBytes: 2e9 }] }]);
-  services.files.setAvailableSpace(1e9);
+  const services = await createDevice([{ photos: [{}] }]);
+  services.files.addFile('photos/monument-1_1.jpg', new Uint8Array(3e6));
+  services.files.setAvailableSpace(2e6);
   await expect(exportArchive(services)).rejects.toMatchObject({
     code: 'STORAGE_FULL',
-    details: { requiredBytes: 2e9 },
+    details: { requiredBytes: 3e6 },
   });
 });

@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { findLinks } from '../../../src/export/workbook/formatLinks.js';
 import { splitText } from '../../../src/export/workbook/splitLongCells.js';
 import { getTextStyle, STYLES } from '../../../src/export/workbook/styles.js';
 import { writeWorkbook } from '../../../src/export/workbook/writeWorkbook.js';
@@ -94,10 +95,18 @@ describe('layout', () => {
   test.each([
     ['[front]\n1 [...] פ״נ', 'rightToLeftText'],
     ['[front]\n1 פ״נ\n2 Hier ruht\n3 Sara Stern', 'text'],
+    ['[front]\n1 [...]\n2 \n3 [ש]רה', 'rightToLeftText'],
+    ['[front]\n1 פ״נ\n[back]\n1 Sara', 'rightToLeftText'],
+    ['[front] כאן נטמנה', 'rightToLeftText'],
     ['The word שלום is worn', 'text'],
   ])('%j has the style %s', (text, styleName) => {
     expect(getTextStyle(text)).toBe(STYLES[styleName]);
   });
+});
+
+test('a sheet has no more links than Excel accepts', () => {
+  const rows = new Array(65_531).fill([{ text: 'a.jpg', url: 'photos/a.jpg' }]);
+  expect(findLinks({ columns: [{ getUrl: () => {} }], rows })).toHaveLength(65_530);
 });
 
 describe('over-long cells', () => {
