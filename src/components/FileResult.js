@@ -9,6 +9,7 @@ import { radii, spacing } from '../theme/tokens.js';
 import { createStylesHook } from '../theme/useTheme.js';
 import { AppText } from './AppText.js';
 import { Button } from './Button.js';
+import { DiscardGuard } from './DiscardGuard.js';
 import { ErrorBanner } from './ErrorBanner.js';
 import { Icon } from './Icon.js';
 import { TaskProgress } from './TaskProgress.js';
@@ -26,10 +27,10 @@ export const SAVE_ERROR_MESSAGES = {
 
 /**
  * The card of a finished file, with Share and Save to folder. `file` is `{ path, fileName,
- * mimeType }`, and `details` a line such as "214 rows · 96 KB". `onSaved()` follows a complete copy
- * into a folder. Give the card `key={file.path}`, so that a new file starts with no messages.
+ * mimeType }`, and `details` a line such as "214 rows · 96 KB". Give the card `key={file.path}`,
+ * so that a new file starts with no messages.
  */
-export function FileResult({ file, details, onSaved }) {
+export function FileResult({ file, details }) {
   const styles = useStyles();
   const { files, sharing } = useServices();
   const [savedMessage, setSavedMessage] = useState(null);
@@ -37,9 +38,7 @@ export function FileResult({ file, details, onSaved }) {
   const saveTask = useLongTask(async (taskOptions) => {
     setSavedMessage(null);
     const directoryName = await saveToDirectory(files, file, taskOptions);
-    if (directoryName === null) return;
-    setSavedMessage(`Saved to “${directoryName}”`);
-    onSaved?.();
+    if (directoryName !== null) setSavedMessage(`Saved to “${directoryName}”`);
   });
   useAnnouncement(savedMessage ?? `${file.fileName} is ready`);
 
@@ -81,6 +80,13 @@ export function FileResult({ file, details, onSaved }) {
       </View>
       <ErrorBanner error={shareAction.error} messages={SHARE_ERROR_MESSAGES} />
       <ErrorBanner error={saveTask.error} messages={SAVE_ERROR_MESSAGES} />
+      <DiscardGuard
+        isActive={saveTask.isRunning}
+        title="Stop saving?"
+        message="The file is not in the folder yet. If you leave now, it is not saved."
+        confirmTitle="Stop and leave"
+        cancelTitle="Keep going"
+      />
     </View>
   );
 }

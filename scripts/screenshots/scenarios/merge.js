@@ -35,9 +35,8 @@ async function openSendScreen(page) {
 
 async function createSentFile(page) {
   await openSendScreen(page);
-  await getButton(page, 'Create file').click();
   const download = page.waitForEvent('download');
-  await getButton(page, 'Share').click();
+  await getButton(page, 'Create file').click();
   const buffer = await readFile(await (await download).path());
   return { name: (await download).suggestedFilename(), mimeType: 'application/zip', buffer };
 }

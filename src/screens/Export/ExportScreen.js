@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { FormScrollView } from '../../components/FormScrollView.js';
+import { LockableView } from '../../components/LockableView.js';
 import { BottomBar, Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { QueryContent } from '../../components/StateViews.js';
@@ -9,18 +10,19 @@ import { TaskProgress } from '../../components/TaskProgress.js';
 import { listCatalogs } from '../../database/catalogRepository.js';
 import { getExportCounts } from '../../database/exportQueries.js';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery.js';
+import { useSharedFile } from '../../hooks/useSharedFile.js';
+import { createExport } from '../../store/exportThunks.js';
 import { ExportOutcome } from './ExportOutcome.js';
 import { FormatList } from './FormatList.js';
 import { FORMAT_OPTIONS } from './formatOptions.js';
 import { OptionsCard } from './OptionsCard.js';
-import { useExport } from './useExport.js';
 
 const DEFAULT_OPTIONS = { format: 'excel', rowMode: 'monument', hasPhotoNames: true };
 
 export function ExportScreen({ route }) {
   const [options, setOptions] = useState({ ...DEFAULT_OPTIONS, catalogId: route.params.catalogId });
   const changeOptions = (changes) => setOptions((current) => ({ ...current, ...changes }));
-  const { task, file, error } = useExport();
+  const { task, file, error } = useSharedFile(createExport);
   const query = useDatabaseQuery(
     useCallback(
       async (connection) => ({
@@ -53,20 +55,22 @@ export function ExportScreen({ route }) {
       <ScreenHeader title="Export" />
       <QueryContent query={query} errorTitle="The catalog could not be read">
         {({ catalogs, counts }) => (
-          <FormScrollView>
-            <OptionsCard
-              catalogs={catalogs}
-              counts={counts}
-              options={options}
-              onChange={changeOptions}
-            />
-            <FormatList
-              value={options.format}
-              counts={counts}
-              onChange={(format) => changeOptions({ format })}
-            />
-            {(file || error) && <ExportOutcome file={file} error={error} />}
-          </FormScrollView>
+          <LockableView isLocked={task.isRunning}>
+            <FormScrollView>
+              <OptionsCard
+                catalogs={catalogs}
+                counts={counts}
+                options={options}
+                onChange={changeOptions}
+              />
+              <FormatList
+                value={options.format}
+                counts={counts}
+                onChange={(format) => changeOptions({ format })}
+              />
+              {(file || error) && <ExportOutcome file={file} error={error} />}
+            </FormScrollView>
+          </LockableView>
         )}
       </QueryContent>
     </Screen>

@@ -45,8 +45,9 @@ export function PlanSummary({ plan }) {
       <CountRows rows={listRows(plan)} />
       {plan.hasChanges && !plan.isNewCatalog && (
         <AppText variant="helper" color="textMuted">
-          Nothing of yours is deleted. Your main photos and your order of photos, persons and text
-          blocks stay. You can undo the import.
+          Nothing of yours is deleted. What you deleted earlier comes back if the file has it. Your
+          main photos and your order of photos, persons and text blocks stay. You can undo the
+          import.
         </AppText>
       )}
     </>

@@ -1,14 +1,13 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { DiscardGuard } from '../../components/DiscardGuard.js';
+import { LockableView } from '../../components/LockableView.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { useLongTask } from '../../hooks/useLongTask.js';
 import { completeSelection } from '../../merge/findRelatedCatalogs.js';
 import { importCatalog } from '../../store/mergeThunks.js';
-import { DISABLED_OPACITY } from '../../theme/tokens.js';
 import { DifferenceList } from './DifferenceList.js';
 import { ImportPreview } from './ImportPreview.js';
 import { ReviewFooter } from './ReviewFooter.js';
@@ -86,7 +85,7 @@ export function ReviewStep({ opened, preselectedId, onImported }) {
       }
     >
       <ScreenHeader title={isChoosing ? 'Differences' : 'Import catalog'} subtitle={source.name} />
-      <View aria-hidden={isRunning} style={[styles.body, isRunning && styles.locked]}>
+      <LockableView isLocked={isRunning}>
         {isChoosing ? (
           <DifferenceList ref={listRef} plan={plan} choices={choices} />
         ) : (
@@ -97,7 +96,7 @@ export function ReviewStep({ opened, preselectedId, onImported }) {
             onChange={changeSelection}
           />
         )}
-      </View>
+      </LockableView>
       {isChoosing && !isRunning ? (
         <BackInterceptor onBack={() => setIsChoosing(false)} />
       ) : (
@@ -115,8 +114,3 @@ function BackInterceptor({ onBack }) {
   usePreventRemove(true, onBack);
   return null;
 }
-
-const styles = StyleSheet.create({
-  body: { flex: 1 },
-  locked: { opacity: DISABLED_OPACITY, pointerEvents: 'none' },
-});

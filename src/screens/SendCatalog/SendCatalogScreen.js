@@ -1,5 +1,4 @@
 import { useCallback, useState } from 'react';
-import { useDispatch } from 'react-redux';
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
@@ -13,7 +12,7 @@ import { TaskProgress } from '../../components/TaskProgress.js';
 import { listCatalogSummaries } from '../../database/catalogRepository.js';
 import { getExportCounts } from '../../database/exportQueries.js';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery.js';
-import { useLongTask } from '../../hooks/useLongTask.js';
+import { useSharedFile } from '../../hooks/useSharedFile.js';
 import { formatByteSize, formatCount } from '../../models/formatQuantities.js';
 import { sendCatalog } from '../../store/mergeThunks.js';
 import { SendOutcome } from './SendOutcome.js';
@@ -31,22 +30,17 @@ function describePhotos({ photoCount, photoBytes }, includesPhotos) {
   return [formatCount(photoCount, 'photo'), sizeText].filter(Boolean).join(' · ');
 }
 
-export function SendCatalogScreen({ navigation, route }) {
+export function SendCatalogScreen({ route }) {
   const { catalogId } = route.params;
-  const dispatch = useDispatch();
   const [includesPhotos, setIncludesPhotos] = useState(true);
-  const [file, setFile] = useState(null);
+  const { task, file, error, reset } = useSharedFile(sendCatalog);
   const query = useDatabaseQuery(
     useCallback((connection) => getCatalogSummary(connection, catalogId), [catalogId]),
   );
-  const task = useLongTask(async (taskOptions) => {
-    setFile(await dispatch(sendCatalog({ catalogId, includesPhotos }, taskOptions)));
-  });
 
   function changeIncludesPhotos(value) {
     setIncludesPhotos(value);
-    setFile(null);
-    task.clearError();
+    reset();
   }
 
   const footer = query.data && (
@@ -55,9 +49,9 @@ export function SendCatalogScreen({ navigation, route }) {
         <TaskProgress title="Creating the file…" task={task} />
       ) : (
         <Button
-          title={file ? 'Done' : 'Create file'}
-          variant={file ? 'secondary' : 'primary'}
-          onPress={file ? navigation.goBack : task.run}
+          title="Create file"
+          variant="primary"
+          onPress={() => task.run({ catalogId, includesPhotos })}
         />
       )}
     </BottomBar>
@@ -85,14 +79,14 @@ export function SendCatalogScreen({ navigation, route }) {
             </ListCard>
             <SendOutcome
               file={file}
-              error={task.error}
+              error={error}
               includesPhotos={includesPhotos && catalog.photoCount > 0}
             />
             <Card title="On the other device" icon="tray-arrow-down">
               <AppText color="textMuted">
-                Tap the import arrow at the top of the catalogs list and choose this file. It is
-                combined with the work that is already there, and nothing is replaced without
-                asking.
+                Save this file there first. Then open Lapidarium, tap the import arrow at the top of
+                the catalogs list and choose the file. It is combined with the work that is already
+                there, and nothing is replaced without asking.
               </AppText>
             </Card>
           </FormScrollView>

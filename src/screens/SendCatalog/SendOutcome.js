@@ -1,7 +1,7 @@
 import { formatPhotoSubject } from '../../backup/describeBackups.js';
 import { Banner } from '../../components/Banner.js';
 import { ErrorBanner } from '../../components/ErrorBanner.js';
-import { FileResult } from '../../components/FileResult.js';
+import { FileResult, SHARE_ERROR_MESSAGES } from '../../components/FileResult.js';
 import { formatByteSize, formatCount } from '../../models/formatQuantities.js';
 
 function describeShortage({ requiredBytes, availableBytes }, includesPhotos) {
@@ -19,15 +19,11 @@ function describeFile({ monumentCount, archivedPhotoCount, sizeBytes }) {
   ].join(' · ');
 }
 
-export function SendOutcome({ file, error, includesPhotos }) {
-  if (file === null) {
-    const messages = { STORAGE_FULL: (details) => describeShortage(details, includesPhotos) };
-    return <ErrorBanner error={error} messages={messages} />;
-  }
+function FinishedFile({ file }) {
   const missingCount = file.missingPhotos.length;
   return (
     <>
-      <FileResult key={file.path} file={file} details={describeFile(file)} />
+      <FileResult file={file} details={describeFile(file)} />
       {missingCount > 0 && (
         <Banner
           tone="warning"
@@ -35,6 +31,19 @@ export function SendOutcome({ file, error, includesPhotos }) {
           message="The file holds everything else."
         />
       )}
+    </>
+  );
+}
+
+export function SendOutcome({ file, error, includesPhotos }) {
+  const messages = {
+    ...SHARE_ERROR_MESSAGES,
+    STORAGE_FULL: (details) => describeShortage(details, includesPhotos),
+  };
+  return (
+    <>
+      {file && <FinishedFile key={file.path} file={file} />}
+      <ErrorBanner error={error} messages={messages} />
     </>
   );
 }

@@ -31,6 +31,11 @@ describe('the preview', () => {
     expect(screen.getByText(/No\. 3 → 4/)).toBeOnTheScreen();
   });
 
+  test('says that deleted work can come back', async () => {
+    await launchInPreview([], [{ number: 1 }]);
+    expect(screen.getByText(/What you deleted earlier comes back/)).toBeOnTheScreen();
+  });
+
   test('writes nothing', async () => {
     const services = await launchInPreview([{ number: 1 }], [{ number: 2 }]);
     expect(listStoredNumbers(services)).toEqual([{ name: 'Old Hill', number: 1 }]);
