@@ -1,6 +1,5 @@
 import { ZIP_MIME_TYPE } from '../archive/createZipWriter.js';
 import { prepareBackupArchive, writeBackupArchive } from '../backup/writeBackupArchive.js';
-import { BUILT_IN_SNIPPETS } from '../epitaph/builtInSnippets.js';
 import { createExportFile, formatDatedName } from '../storage/exportFiles.js';
 
 /**
@@ -10,9 +9,7 @@ import { createExportFile, formatDatedName } from '../storage/exportFiles.js';
  */
 export async function createCatalogFile(services, { catalogId, includesPhotos }, taskOptions) {
   const content = await prepareBackupArchive(services, { catalogId, includesPhotos }, taskOptions);
-  // A restore of this file replaces all snippets, and must not leave the device without any.
-  const dataset = { ...content.dataset, snippets: BUILT_IN_SNIPPETS };
-  const datedName = formatDatedName(dataset.catalogs[0].name, services.clock.now());
+  const datedName = formatDatedName(content.dataset.catalogs[0].name, services.clock.now());
   const file = await createExportFile(
     services,
     {
@@ -20,7 +17,7 @@ export async function createCatalogFile(services, { catalogId, includesPhotos },
       extension: 'zip',
       requiredBytes: content.requiredBytes,
     },
-    (path) => writeBackupArchive(services, path, { ...content, dataset }, taskOptions),
+    (path) => writeBackupArchive(services, path, content, taskOptions),
   );
   return { ...file, mimeType: ZIP_MIME_TYPE, monumentCount: content.counts.monumentCount };
 }
