@@ -39,8 +39,12 @@ function belongsToPerson(event, person, nextEvent) {
 
 /** A stone may give the day in one verse and the year in another. */
 function isFragmentOf(first, second) {
-  if (second.mention.followsSpouse) return false;
-  const [firstYear, secondYear] = [first.hebrewDate.year, second.hebrewDate.year];
+  if (second.mention.followsRelative) return false;
+  const [firstDate, secondDate] = [first.hebrewDate, second.hebrewDate];
+  const hasTwoDays = firstDate.day && secondDate.day && firstDate.month !== secondDate.month;
+  if (hasTwoDays && first.mention.eventType && second.mention.eventType) return false;
+
+  const [firstYear, secondYear] = [firstDate.year, secondDate.year];
   const isIncomplete = first.days.length === 0 || second.days.length === 0;
   return isIncomplete && (firstYear === null || secondYear === null || firstYear === secondYear);
 }

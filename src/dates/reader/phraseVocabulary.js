@@ -18,7 +18,8 @@ export const PHRASES = [
     `נולד, נולדה, נולדת, נול׳, נלד, נלדה, לידתו, לידתה, געבוירן, געבוירען, געב׳, geb, geboren, born, род, родился,
      родилась, ur`,
   ],
-  [{ type: 'event', eventType: 'erection' }, 'הוקמה, הוקם, הוצבה, נתחדשה, חודשה'],
+  // The dates of an erection, a renewal and a marriage are not offered.
+  [{ type: 'event', eventType: 'other' }, 'הוקמה, הוקם, הוצבה, נתחדשה, חודשה, נישאה'],
 
   [{ type: 'weekday', weekday: 7 }, 'שבת, שבת ק׳, ש״ק, שב״ק, יש״ק'],
   [{ type: 'weekday', weekday: 6 }, 'עש״ק, ע״ש, עשב״ק'],
@@ -64,5 +65,5 @@ export const PHRASES = [
   [{ type: 'multiplier', factor: 1000 }, 'אלפים, אלפי׳'],
   [{ type: 'multiplier', factor: 100 }, 'מאות'],
   [{ type: 'age' }, 'שנה, שנים, שנותיו, שנותיה, לימי, לחייו, לחייה, חייו, חייה'],
-  [{ type: 'closing' }, 'תנצב״ה, נתצב״ה, תנצ״ב'],
+  [{ type: 'closing' }, 'תנצב״ה, נתצב״ה, תנצ״ב, ה׳ יקום, ה׳ ינקום'],
 ];

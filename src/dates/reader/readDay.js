@@ -6,7 +6,8 @@ const ADAR_BY_ORDINAL = { 1: 'AdarI', 2: 'AdarII' };
 const DAYS_PER_WEEK = 7;
 // ט׳ באב and ט״ו בשבט have an eve and an end, as festivals do. Before other dates ערב is "evening".
 const HOLIDAY_DAYS_BY_MONTH = { Av: 9, Shevat: 15 };
-const LAG_BAOMER = 33;
+// So have the seventh day of Passover and the 33rd of the Omer.
+const HOLIDAY_ORDINALS = [7, 33];
 const BEFORE_OR_AFTER = /^ש?(?:ל?אחרי?|לפני|קודמ)$/;
 
 /** Returns -1 for "the eve of" the day that `token` starts, 1 for "the end of" it, and else 0. */
@@ -105,10 +106,11 @@ export function readFestival(tokens, index) {
   const { festival, isEve, isEnd, isLastDay, isIntermediate, isGenitive } = token;
   const isDayAfter = token.isDayAfter || (!number && isMorrowOfFestival(tokens, index));
   const namesOneDay = isEve || isEnd || isDayAfter || isLastDay || !festival.dayCount;
-  if (number && (namesOneDay || number.value > festival.dayCount)) return null;
+  const { dayCount } = (isIntermediate && festival.intermediateDays) || festival;
+  if (number && (namesOneDay || number.value > dayCount)) return null;
 
-  const ordinal =
-    number?.value === LAG_BAOMER ? LAG_BAOMER + getDayOffset(tokens[index]) : number?.value;
+  const dayOffset = HOLIDAY_ORDINALS.includes(number?.value) ? getDayOffset(tokens[index]) : 0;
+  const ordinal = number ? number.value + dayOffset : undefined;
   const mayBeWeekday = ordinal <= DAYS_PER_WEEK && !isGenitive && tokens[index].followsDayWord;
   const qualifiers = { isEve, isEnd, isDayAfter, isLastDay, isIntermediate };
   return { length, fields: { festival: { ...festival, ...qualifiers, ordinal, mayBeWeekday } } };
@@ -130,7 +132,8 @@ export function readWeekday(tokens, index, context) {
   const fields = { weekday: number.value };
   if (next?.type === 'weekday' && next.prefix === 'ב') return { length: 2, fields };
   if (token.followsDayWord) return { length: 1, fields };
-  if (token.isSpelledOut) return null;
+  // ה׳ דחוה״מ counts the days of the festival, even where it has fewer.
+  if (token.isSpelledOut || (next?.isIntermediate && next.isGenitive)) return null;
 
   const precedesDay =
     [readNewMoon, readFestival, readDayAndMonth].some((rule) => rule(tokens, index + 1)) ||

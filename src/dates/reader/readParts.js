@@ -8,8 +8,8 @@ import {
 import { readYear } from './readYear.js';
 
 const DATE_FIELDS = ['day', 'month', 'newMoon', 'festival'];
-// "And his wife" or "and her husband" starts the next person; a name and a title may follow it.
-const SPOUSE_WORD = /^ו(?:אשתו|זוגתו|רעיתו|רעייתו|בעלה)$/;
+// "And his wife" or "and her son" starts the next person; a name and a title may follow it.
+const RELATIVE_WORD = /^ו(?:אשתו|זוגתו|רעיתו|רעייתו|בעלה|בנ[וה]|בת[וה])$/;
 const MAX_NAME_TOKEN_COUNT = 8;
 
 function readEvent(tokens, index) {
@@ -20,10 +20,10 @@ function readEvent(tokens, index) {
   const followsGap = tokens[index - 1]?.type === 'gap';
   // נ׳ abbreviates both נפטר and נולד.
   const mayBeBirth = word.key === 'נ';
-  const followsSpouse = tokens
+  const followsRelative = tokens
     .slice(Math.max(0, index - MAX_NAME_TOKEN_COUNT), index)
-    .some((token) => SPOUSE_WORD.test(token.word.key));
-  const fields = { eventType, needsAdjacentDate, followsGap, mayBeBirth, followsSpouse };
+    .some((token) => RELATIVE_WORD.test(token.word.key));
+  const fields = { eventType, needsAdjacentDate, followsGap, mayBeBirth, followsRelative };
   return { length: 1, fields };
 }
 

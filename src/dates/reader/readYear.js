@@ -18,7 +18,7 @@ export function readYear(tokens, index, context) {
     Boolean(token.followsYearWord) ||
     (context.followsPart && UNMISTAKABLE_YEAR.test(token.word.key));
   const reading =
-    readDigits(token, context) ??
+    readDigits(token, tokens[index + 1], context) ??
     readSpelledOutYear(tokens, index, isExpected) ??
     readChronogram(tokens, index, context) ??
     readYearLetters(tokens, index, isExpected);
@@ -35,10 +35,12 @@ export function readYear(tokens, index, context) {
   return { length: length + (era ? 1 : 0), fields: { year: { ...year, isIntroduced } } };
 }
 
-function readDigits({ isInDigits, value }, { followsDate }) {
+function readDigits({ isInDigits, value }, next, { followsDate }) {
   if (!isInDigits) return null;
   if (isSupportedYear(value)) return { value, length: 1 };
   if (!followsDate || value < 100 || value > 2100) return null;
+  // In "1901–1973", the year next to the Hebrew day is the birth, whatever event that day dates.
+  if (next?.isInDigits && value >= 1000 && next.value > value && next.value <= 2100) return null;
   return { value, length: 1, isCivil: value >= 1000 };
 }
 

@@ -55,7 +55,7 @@ function readNumeralSequence(tokens, index, isExpected) {
 }
 
 function canContinueNumeral(letters, token, next) {
-  if (!next || next.followsDayWord || next.word.isDamaged) return false;
+  if (!next || next.followsDayWord || next.word.isDamaged || next.type === 'closing') return false;
   if (!/^[דה]?ת/.test(letters)) return false;
   if (!isStandardNumeral(letters.replace(/^[דה]/, '') + next.word.key)) return false;
 

@@ -23,14 +23,14 @@ export function resolveEvents(mentions, context) {
   }
   return events
     .map((event, index) => (startsLifespan(event, events[index + 1]) ? toBirth(event) : event))
-    .filter((event) => event.eventType !== 'erection' && isInformative(event, mentions.length));
+    .filter((event) => event.eventType !== 'other' && isInformative(event, mentions.length));
 }
 
 function mayShareWords(mention, next) {
   if ((mention.eventType ?? 'death') !== 'death') return false;
   if (countWordsBetween(mention, next) > MAX_WORD_COUNT_BEFORE_BURIAL) return false;
   if (next.eventType === 'burial') return true;
-  if (next.followsSpouse) return false;
+  if (next.followsRelative) return false;
   const isUnrelated =
     !hasDateField(mention) && next.eventType && countWordsBetween(mention, next) > 0;
   return !mention.year && !isUnrelated && (next.eventType ?? 'death') === 'death';

@@ -17,7 +17,7 @@ export function resolveMention(mention, { currentYear, civilDates }) {
   const month = (mention.month ?? occasion?.month)?.replace('LastAdar', 'Adar') ?? null;
   const years = mention.year ? listYears(mention.year, currentYear) : [];
   const year = mention.year?.isCivil ? null : (years[0] ?? null);
-  const hebrewDate = { year, month, day: (month && mention.day) ?? null };
+  const hebrewDate = { year, month, day: (mention.month && mention.day) ?? null };
 
   const { days, warnings } =
     years.length > 0 ? selectDays(mention, years) : selectDaysNearCivilDate(mention, civilDates);

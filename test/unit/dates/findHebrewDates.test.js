@@ -273,3 +273,14 @@ test('a letter before ר״ח that fits a weekday and a day of the new moon offer
     ['1895-06-22', 'AMBIGUOUS_DAY'],
   ]);
 });
+
+test('two deaths in different months are two persons, also when one lacks its year', () => {
+  expect(findDates('האב נפ׳ כ"ג אייר', 'האם נפ׳ כ"ה סיון תרנ"ג')).toMatchObject([
+    { personIndex: 0, gregorianDate: null },
+    { personIndex: 1, gregorianDate: '1893-06-09' },
+  ]);
+});
+
+test('a day that a festival lacks is not reported as a day that the month lacks', () => {
+  expect(listDatesWithWarnings('נפ׳ ט׳ דפסח תר"ס')).toEqual([[null, 'DAY_MISSING']]);
+});

@@ -153,6 +153,9 @@ test.each([
   ['the end of the Ninth of Av', 'נפ׳ מוצאי ט׳ באב תרנ"ה', '1895-07-30'],
   ['the eve of Tu BiShvat', 'נפ׳ ערב ט"ו בשבט תרנ"ה', '1895-02-08'],
   ['the eve of Lag BaOmer', 'נפ׳ ערב ל"ג בעומר תרנ"ה', '1895-05-11'],
+  ['the eve of the seventh day of Passover', 'נפ׳ ערב שביעי של פסח תר"ס', '1900-04-19'],
+  ['a formula that starts with ה׳ after the year', 'נפ׳ כ׳ טבת תש / ה׳ ינקום דמו', '1940-01-01'],
+  ['a marriage first', 'נישאה ג׳ אב תר"ם / נפ׳ כ"ג אייר תרנ"ב', '1892-05-20'],
   ['the morrow of a festival', 'נפ׳ למחרת יום כפור תרנ"ה', '1894-10-11'],
   ['the eve of Yom Kippur in one word', 'נפ׳ עיוהכ"פ תרפ"ב', '1921-10-11'],
   ['the first day of a new moon in one word', 'נפ׳ אדר"ח תמוז תרנ"ה', '1895-06-22'],
@@ -170,6 +173,8 @@ test.each([
 });
 
 test.each([
+  ['a span of civil years', 'נפ׳ כ"ח אב / 1901-1973'],
+  ['more intermediate days than the festival has', 'נפ׳ ז׳ דחוה"מ סוכות תר"ס'],
   ['a day after a festival', 'נפ׳ ב׳ ימים אחר פורים תרנ"ה'],
   ['a question mark for the last letter', 'נפ׳ כ"ג אייר תרנ"?'],
   ['a question mark for the first letter', 'נפ׳ ?"ג אייר תרנ"ב'],
