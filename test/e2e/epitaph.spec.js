@@ -39,3 +39,35 @@ test('the active line stays in view between the photo and the keypad', async ({ 
   await expect(page.getByRole('img', { name: 'Photo of the monument' })).toBeInViewport();
   await expect(getLine(page, 8)).toBeInViewport({ ratio: 1 });
 });
+
+test('fast typing with Enter keeps every letter on its line', async ({ page }) => {
+  await page.keyboard.type('Hier ruht\nSara [Levin]\n1887');
+  await expect(getLine(page, 1)).toHaveValue('Hier ruht');
+  await expect(getLine(page, 2)).toHaveValue('Sara [Levin]');
+  await expect(getLine(page, 3)).toHaveValue('1887');
+});
+
+test('a rotation keeps the caret', async ({ page }) => {
+  await pressKeys(page, 'Alef', 'Restored');
+  await page.setViewportSize({ width: 1080, height: 810 });
+  await pressKeys(page, 'Bet');
+  await expect(getLine(page, 1)).toHaveValue('א[ב]');
+});
+
+test('text typed while saves fail is there after a retry and a restart', async ({ page, dev }) => {
+  await expect(page.getByRole('img', { name: 'Photo of the monument' })).toBeVisible();
+  await dev.failSaves();
+  await page.keyboard.insertText('דאָ ליגט');
+  await expect(page.getByRole('button', { name: 'Try now' })).toBeVisible();
+  await dev.failSaves(false);
+  await expect(page.getByRole('button', { name: 'Try now' })).toBeHidden();
+  await dev.restartApp();
+  await page.getByRole('button', { name: /^Old Hill/ }).click();
+  await page.getByRole('button', { name: /^Monument 1,/ }).click();
+  await expect(page.getByText('דאָ ליגט')).toBeVisible();
+});
+
+test('undo returns to the edit in the block before', async ({ page }) => {
+  await pressKeys(page, 'Alef', 'Add block', 'Bet', 'Undo', 'Undo', 'Gimel');
+  await expect(getLine(page, 1)).toHaveValue('אג');
+});
