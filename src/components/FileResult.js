@@ -14,10 +14,6 @@ import { ErrorBanner } from './ErrorBanner.js';
 import { Icon } from './Icon.js';
 import { TaskProgress } from './TaskProgress.js';
 
-export const SHARE_ERROR_MESSAGES = {
-  SHARE_FAILED: 'The file could not be shared. Try again, or save it to a folder.',
-};
-
 export const SAVE_ERROR_MESSAGES = {
   STORAGE_FULL: 'Not enough space in that folder. Free some space or choose another place.',
   WRITE_FAILED:
@@ -78,7 +74,7 @@ export function FileResult({ file, details }) {
           </View>
         )}
       </View>
-      <ErrorBanner error={shareAction.error} messages={SHARE_ERROR_MESSAGES} />
+      <ErrorBanner error={shareAction.error} />
       <ErrorBanner error={saveTask.error} messages={SAVE_ERROR_MESSAGES} />
       <DiscardGuard
         isActive={saveTask.isRunning}

@@ -2,14 +2,13 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner.js';
 import { ErrorBanner } from '../../components/ErrorBanner.js';
-import { FileResult, SHARE_ERROR_MESSAGES } from '../../components/FileResult.js';
+import { FileResult } from '../../components/FileResult.js';
 import { useRevealInput } from '../../components/FormScrollView.js';
 import { formatByteSize } from '../../models/formatQuantities.js';
 import { spacing } from '../../theme/tokens.js';
 import { FORMAT_OPTIONS } from './formatOptions.js';
 
 const ERROR_MESSAGES = {
-  ...SHARE_ERROR_MESSAGES,
   STORAGE_FULL: ({ requiredBytes, availableBytes }) =>
     requiredBytes > 0
       ? `Not enough space: the file needs ${formatByteSize(requiredBytes)} and ${formatByteSize(availableBytes)} is free. Free some space, or export the spreadsheet without photos.`

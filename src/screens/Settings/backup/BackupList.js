@@ -8,7 +8,6 @@ import {
 } from '../../../backup/describeBackups.js';
 import { ConfirmSheet } from '../../../components/ConfirmSheet.js';
 import { ErrorBanner } from '../../../components/ErrorBanner.js';
-import { SHARE_ERROR_MESSAGES } from '../../../components/FileResult.js';
 import { IconButton } from '../../../components/IconButton.js';
 import { Divider, ListRow } from '../../../components/ListRow.js';
 import { MenuButton } from '../../../components/MenuButton.js';
@@ -84,7 +83,7 @@ export function BackupList({ backups, isBusy, onSave, onRestore, onDelete }) {
           ))}
         </View>
       )}
-      <ErrorBanner error={shareAction.error} messages={SHARE_ERROR_MESSAGES} />
+      <ErrorBanner error={shareAction.error} />
       {selectedBackup && (
         <ConfirmSheet
           isVisible={isDeleting}
