@@ -10,8 +10,9 @@ async function openCatalog({ page, dev }) {
 }
 
 async function addMonument(context, locationMode = 'fix') {
-  await openCatalog(context);
+  // Set first, because a capture starts from the fix that the catalog's screen has received.
   await context.dev.setLocationMode(locationMode);
+  await openCatalog(context);
   await pressButton(context.page, 'Add monument');
 }
 
