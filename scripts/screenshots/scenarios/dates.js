@@ -62,8 +62,8 @@ export const scenarios = {
     await getButton(page, 'Hebrew date converter').click();
     await capture('empty');
 
-    await page.getByLabel('Day', { exact: true }).selectOption({ index: 23 });
-    await page.getByLabel('Month', { exact: true }).selectOption({ label: 'Iyar · אייר' });
+    await page.getByLabel(/^Day, /).selectOption({ index: 23 });
+    await page.getByLabel(/^Month, /).selectOption({ label: 'Iyar · אייר' });
     const yearKeys = ['ת, 400', 'ר, 200', 'נ, 50', 'ב, 2'];
     for (const name of yearKeys) await getButton(page, name).click();
     await capture('date');
