@@ -1,10 +1,12 @@
 // A phone draws no focus outline, and its scroll bars take no width. Other controls keep the
 // outline for keyboard users. A multiline input grows with its text. A covered screen keeps its
 // layout, as on the native stack; at zero size a FlashList would lose its scroll position.
+// A switch that is on keeps its thumb colour.
 const PAGE_STYLE = `
   input:focus, textarea:focus, select:focus { outline: none; }
   textarea { field-sizing: content; }
   [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }
+  div:has(+ input[role='switch']) { background-color: white !important; }
   * { scrollbar-width: none; }`;
 
 // The phone needs this property; react-native-web reports it and drops it.

@@ -6,6 +6,7 @@ import { createBrowserImageResizer } from './createBrowserImageResizer.js';
 import { createBrowserSqlite } from './createBrowserSqlite.js';
 import { createSamplePhotoStore } from './createSamplePhotoStore.js';
 import { createScriptedLocation } from './createScriptedLocation.js';
+import { createTextScaler } from './createTextScaler.js';
 import { downloadFile } from './downloadFile.js';
 import { openPersistentVolume } from './openPersistentVolume.js';
 
@@ -42,6 +43,7 @@ export async function createBrowserEnvironment(deviceServices) {
     fillDisk: (isFull = true) => (isFull ? files.fillDisk() : files.freeDisk()),
     failSaves: sqlite.failWrites,
     corruptDatabase: sqlite.corrupt,
+    setFontScale: createTextScaler(),
     waitUntilPersisted: volume.waitUntilPersisted,
   };
 

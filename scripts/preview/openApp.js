@@ -6,6 +6,7 @@ const CONTROL_NAMES = [
   'fillDisk',
   'failSaves',
   'corruptDatabase',
+  'setFontScale',
   'executeSql',
   'restartApp',
   'waitUntilPersisted',

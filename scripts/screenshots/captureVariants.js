@@ -3,7 +3,12 @@ import path from 'node:path';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
-const VIEWPORTS = [{ width: 320, height: 640 }, PHONE_VIEWPORT, { width: 1080, height: 810 }];
+const VARIANTS = [
+  { name: '320', width: 320, height: 640, fontScale: 1 },
+  { name: '390', ...PHONE_VIEWPORT, fontScale: 1 },
+  { name: '390-large-text', ...PHONE_VIEWPORT, fontScale: 2 },
+  { name: '1080', width: 1080, height: 810, fontScale: 1 },
+];
 const COLOR_SCHEMES = ['light', 'dark'];
 
 // Lists measure their rows again after a resize, and sheets animate.
@@ -12,7 +17,7 @@ const LAYOUT_DELAY_MS = 350;
 async function writeContactSheet(browser, images, sheetPath) {
   const page = await browser.newPage({ viewport: { width: 100, height: 100 } });
   await page.setContent(`
-    <body style="display: grid; grid-template-columns: repeat(${VIEWPORTS.length}, max-content);
+    <body style="display: grid; grid-template-columns: repeat(${VARIANTS.length}, max-content);
                  gap: 16px; width: max-content; margin: 0; padding: 16px; background: #888">
       ${images.map((image) => `<img src="data:image/png;base64,${image.toString('base64')}">`).join('')}
     </body>`);
@@ -21,7 +26,7 @@ async function writeContactSheet(browser, images, sheetPath) {
 }
 
 /**
- * Captures the page's current state in each colour scheme and viewport, to `<outputPath>/`, and
+ * Captures the page's current state in each colour scheme and variant, to `<outputPath>/`, and
  * the contact sheet to `<outputPath>.png`. `height` replaces the viewports' height.
  */
 export async function captureVariants(page, outputPath, { height } = {}) {
@@ -30,10 +35,11 @@ export async function captureVariants(page, outputPath, { height } = {}) {
   const images = [];
   for (const colorScheme of COLOR_SCHEMES) {
     await page.emulateMedia({ colorScheme });
-    for (const viewport of VIEWPORTS) {
-      await page.setViewportSize({ width: viewport.width, height: height ?? viewport.height });
+    for (const variant of VARIANTS) {
+      await page.setViewportSize({ width: variant.width, height: height ?? variant.height });
+      await page.evaluate((scale) => globalThis.devControls.setFontScale(scale), variant.fontScale);
       await page.waitForTimeout(LAYOUT_DELAY_MS);
-      const imagePath = path.join(outputPath, `${colorScheme}-${viewport.width}.png`);
+      const imagePath = path.join(outputPath, `${colorScheme}-${variant.name}.png`);
       images.push(await page.screenshot({ path: imagePath }));
     }
   }
