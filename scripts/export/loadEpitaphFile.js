@@ -16,7 +16,7 @@ export function readEpitaphFile(filePath, count) {
 }
 
 // The file has transcriptions and dates alone. The other values are made up, to fill the columns.
-export function toRecord({ id, lines, deathDate }, index) {
+function toRecord({ id, lines, deathDate }, index) {
   const hasPosition = index % 10 !== 9;
   return buildRecord({
     number: index + 1,

@@ -8,7 +8,7 @@ import {
   SNIPPET_DEFAULTS,
 } from '../models/entities.js';
 import { CONDITIONS, LOCATION_SOURCES, PLACEMENTS, SCRIPTS, SEXES } from '../models/enums.js';
-import { MAX_MONUMENT_NUMBER } from '../models/limits.js';
+import { MAX_DIMENSION_CM, MAX_MONUMENT_NUMBER } from '../models/limits.js';
 import { normalizeText } from '../models/normalizeText.js';
 
 const ISO_TIMESTAMP = /^\d{4}-\d\d-\d\d([T ]|$)/;
@@ -26,7 +26,7 @@ const timestamp = z
   .transform((text) => new Date(text).toISOString())
   .refine((text) => ISO_TIMESTAMP.test(text));
 const count = z.int().min(0);
-const dimension = z.number().positive().max(1000);
+const dimension = z.number().positive().max(MAX_DIMENSION_CM);
 const partialDate = z.string().regex(PARTIAL_DATE);
 
 /**

@@ -43,24 +43,15 @@ export function readRecordPage(connection, catalogId, lastNumber = Number.MIN_SA
   ]);
 }
 
-/** Awaits `onPage(records)` for each page of a catalog's records, by ascending number. */
-export async function readRecordPages(connection, catalogId, onPage) {
-  let lastNumber;
-  for (;;) {
-    const records = await readRecordPage(connection, catalogId, lastNumber);
-    if (records.length === 0) return;
-    await onPage(records);
-    lastNumber = records.at(-1).monument.number;
-  }
-}
-
 /** Returns all records of a catalog by ascending number, awaiting `afterPage` between pages. */
 export async function listCatalogRecords(connection, catalogId, { afterPage } = {}) {
   const catalogRecords = [];
-  await readRecordPages(connection, catalogId, async (records) => {
-    catalogRecords.push(...records);
+  let page = await readRecordPage(connection, catalogId);
+  while (page.length > 0) {
+    catalogRecords.push(...page);
     await afterPage?.(catalogRecords.length);
-  });
+    page = await readRecordPage(connection, catalogId, page.at(-1).monument.number);
+  }
   return catalogRecords;
 }
 

@@ -5,7 +5,7 @@ export function createBlock(fields) {
   return { ...EPITAPH_BLOCK_DEFAULTS, lines: [''], ...fields };
 }
 
-export function hasContent(block) {
+function hasContent(block) {
   return hasEpitaphText([block]) || (block.positionNote + block.translation).trim() !== '';
 }
 

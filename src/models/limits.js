@@ -2,3 +2,4 @@ export const MAX_MONUMENTS_PER_CATALOG = 10_000;
 export const MAX_MONUMENTS_PER_DEVICE = 30_000;
 export const MAX_MONUMENT_NUMBER = 999_999_999;
 export const MAX_DATA_FILE_BYTES = 200 * 1024 * 1024;
+export const MAX_DIMENSION_CM = 1000;

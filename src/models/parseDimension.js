@@ -1,6 +1,6 @@
+import { MAX_DIMENSION_CM } from './limits.js';
 import { normalizeTypedValue, parseDecimal } from './normalizeTypedValue.js';
 
-export const MAX_DIMENSION_CM = 1000;
 const MAX_INPUT_LENGTH = 40;
 const INCH_CM = 2.54;
 const FOOT_CM = 30.48;

@@ -1,7 +1,7 @@
 // Paths are relative to the document directory, whose absolute location changes on iOS updates.
 
 export const PHOTO_DIRECTORY = 'photos';
-export const THUMBNAIL_DIRECTORY = 'thumbnails';
+const THUMBNAIL_DIRECTORY = 'thumbnails';
 export const BACKUP_DIRECTORY = 'backups';
 export const SNAPSHOT_DIRECTORY = 'snapshots';
 export const KEPT_STATE_DIRECTORY = 'kept';
