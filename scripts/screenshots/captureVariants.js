@@ -8,6 +8,7 @@ const VARIANTS = [
   { name: '390', ...PHONE_VIEWPORT, fontScale: 1 },
   { name: '390-large-text', ...PHONE_VIEWPORT, fontScale: 2 },
   { name: '1080', width: 1080, height: 810, fontScale: 1 },
+  { name: '844-landscape', width: 844, height: 390, fontScale: 1, isHeightFixed: true },
 ];
 const COLOR_SCHEMES = ['light', 'dark'];
 
@@ -27,7 +28,8 @@ async function writeContactSheet(browser, images, sheetPath) {
 
 /**
  * Captures the page's current state in each colour scheme and variant, to `<outputPath>/`, and
- * the contact sheet to `<outputPath>.png`. `height` replaces the viewports' height.
+ * the contact sheet to `<outputPath>.png`. `height` replaces the viewports' height, except in
+ * landscape.
  */
 export async function captureVariants(page, outputPath, { height } = {}) {
   await mkdir(outputPath, { recursive: true });
@@ -36,7 +38,10 @@ export async function captureVariants(page, outputPath, { height } = {}) {
   for (const colorScheme of COLOR_SCHEMES) {
     await page.emulateMedia({ colorScheme });
     for (const variant of VARIANTS) {
-      await page.setViewportSize({ width: variant.width, height: height ?? variant.height });
+      await page.setViewportSize({
+        width: variant.width,
+        height: height && !variant.isHeightFixed ? height : variant.height,
+      });
       await page.evaluate((scale) => globalThis.devControls.setFontScale(scale), variant.fontScale);
       await page.waitForTimeout(LAYOUT_DELAY_MS);
       const imagePath = path.join(outputPath, `${colorScheme}-${variant.name}.png`);
