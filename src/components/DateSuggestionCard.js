@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { compareWithSuggestion } from '../dates/dateSuggestions.js';
 import { formatLongDate } from '../dates/formatPartialDate.js';
 import { addDirectionMark, getLineDirection } from '../epitaph/direction.js';
@@ -8,6 +8,9 @@ import { AppText } from './AppText.js';
 import { Button } from './Button.js';
 import { Icon } from './Icon.js';
 import { LINE_ROW_STYLES, LINE_TEXT_STYLES } from './LineNumber.js';
+
+// With less room for the date, its button moves below it.
+const CHOICE_MIN_WIDTH = 120;
 
 function describeDifference(comparison, fieldLabel, storedDate) {
   const storedText = `The ${fieldLabel.toLowerCase()} entered, ${formatLongDate(storedDate)},`;
@@ -79,13 +82,14 @@ function Quotation({ text }) {
 }
 
 function DateChoice({ choice: { isoDate, title, details }, verb, fieldLabel, onUse }) {
+  const { fontScale } = useWindowDimensions();
   const label =
     verb === 'Use'
       ? `Use ${title} as the ${fieldLabel.toLowerCase()}`
       : `Replace the ${fieldLabel.toLowerCase()} with ${title}`;
   return (
     <View style={styles.choice}>
-      <View style={styles.choiceTexts}>
+      <View style={[styles.choiceTexts, { flexBasis: CHOICE_MIN_WIDTH * fontScale }]}>
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="helper" color="textMuted">
           {details}
@@ -112,7 +116,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: spacing.sm,
   },
-  choiceTexts: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  choiceTexts: { flexGrow: 1, flexShrink: 1 },
   button: { minHeight: touchTargets.minimum, minWidth: 68, paddingHorizontal: spacing.md },
   message: { flexDirection: 'row', gap: spacing.sm },
   messageText: { flex: 1 },

@@ -35,6 +35,8 @@ export function KeyButton({
             variant="transcription"
             style={[styles.glyph, glyph.startsWith(DOTTED_CIRCLE) && styles.markGlyph]}
             {...KEY_TEXT_PROPS}
+            // A glyph and its caption already fill the key.
+            {...(caption && { maxFontSizeMultiplier: 1 })}
           >
             {glyph}
           </AppText>

@@ -27,7 +27,7 @@ export const scenarios = {
     await getButton(page, 'Add person').click();
     await page.getByLabel('Given name').fill('Moshe');
     await page.getByLabel('Surname').fill('Levin');
-    await page.getByLabel('Hebrew name').fill('משה בן יצחק');
+    await page.getByRole('textbox', { name: 'Hebrew name' }).fill('משה בן יצחק');
     await page.getByRole('radio', { name: 'Male', exact: true }).click();
     await page.getByLabel('Birth date', { exact: true }).fill('1821');
     await capture('suggestion', WHOLE_FORM);
@@ -42,6 +42,15 @@ export const scenarios = {
     await capture('menu');
     await getButton(page, 'Delete person').click();
     await capture('delete');
+  },
+
+  async hebrewName({ page, dev, capture }) {
+    await openMonument({ page, dev }, []);
+    await getButton(page, 'Add person').click();
+    await getButton(page, 'Use Hebrew keypad').click();
+    const keyNames = ['Mem', 'Shin', 'He', 'Space', 'Bet', 'Final nun', 'Space', 'Dalet', 'Vav'];
+    for (const name of keyNames) await getButton(page, name).click();
+    await capture();
   },
 
   async uncertain({ page, dev, capture }) {
@@ -71,5 +80,7 @@ export const scenarios = {
     await page.getByRole('radio', { name: 'Numeral' }).click();
     for (const name of yearKeys) await getButton(page, name).click();
     await capture('numeral');
+    await page.getByLabel('Letters or digits').fill('12345');
+    await capture('invalid');
   },
 };

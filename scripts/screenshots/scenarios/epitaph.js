@@ -124,7 +124,7 @@ export const scenarios = {
     await press(page, 'Line options');
     await capture('line-menu');
     await press(page, 'Cancel');
-    await press(page, 'Options of block 1');
+    await press(page, 'Options for block 1');
     await capture('block-menu');
     await press(page, 'Delete block');
     await capture('deleted');
@@ -146,9 +146,12 @@ export const scenarios = {
     await capture('form');
     await press(page, 'Delete snippet');
     await capture('delete');
-    await pressKeys(page, ['Delete', 'Snippet options', 'Restore built-in snippets']);
+    await page.getByRole('button', { name: 'Delete snippet' }).last().click();
+    await pressKeys(page, ['Snippet options', 'Restore built-in snippets']);
     await capture('restore');
-    await press(page, 'Cancel');
+    await pressKeys(page, ['Restore', 'Snippet options', 'Restore built-in snippets']);
+    await capture('nothing-to-restore');
+    await press(page, 'Done');
     await page.getByLabel('Search snippets').fill('xyz');
     await capture('no-results');
   },

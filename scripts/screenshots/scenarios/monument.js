@@ -46,6 +46,17 @@ export const scenarios = {
     await capture('delete');
   },
 
+  async notes(context) {
+    const { page, capture } = context;
+    await addMonument(context, 'noFix');
+    await pressButton(page, 'Enter manually');
+    await page.getByLabel('Latitude').fill('49.8397, 24.0297');
+    await page
+      .getByLabel('Condition notes')
+      .fill('Leans to the east. The lower third is buried, and lichen covers the last two lines.');
+    await capture('manual-position', { height: 1500 });
+  },
+
   async next(context) {
     const { page, capture } = context;
     await openCatalog(context);

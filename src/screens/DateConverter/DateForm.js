@@ -59,7 +59,7 @@ export function DateForm({ target, dayAndMonth, yearText, onChangeDayAndMonth, o
           label="Year"
           value={yearText}
           error={year.error}
-          placeholder="5652, or the letters below"
+          placeholder="Letters or digits"
           keyboardType={SIGNED_KEYBOARD_TYPE}
           onChangeText={onChangeYearText}
         />

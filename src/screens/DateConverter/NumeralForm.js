@@ -36,7 +36,7 @@ export function NumeralForm({ text, onChangeText }) {
         label="Letters or digits"
         value={text}
         error={error}
-        helperText={text === '' ? 'Tap the letters below in the order you read them.' : null}
+        helperText={text === '' ? 'Tap the letters in the order you read them.' : null}
         keyboardType={SIGNED_KEYBOARD_TYPE}
         onChangeText={onChangeText}
       />

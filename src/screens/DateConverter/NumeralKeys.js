@@ -4,14 +4,14 @@ import { useBottomInset } from '../../components/Screen.js';
 import { GERESH, LETTER_VALUES } from '../../dates/hebrewNumerals.js';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible.js';
 import { useServices } from '../../hooks/useServices.js';
-import { layout, spacing, touchTargets } from '../../theme/tokens.js';
+import { layout, radii, spacing, touchTargets } from '../../theme/tokens.js';
 import { createStylesHook } from '../../theme/useTheme.js';
 
 const LETTERS = Object.keys(LETTER_VALUES);
 const [UNITS, TENS, HUNDREDS] = [LETTERS.slice(0, 9), LETTERS.slice(9, 18), LETTERS.slice(18)];
 
 /** Keys for the Hebrew numerals, in rows of units, tens and hundreds from the right. */
-export function NumeralKeys({ text, onChangeText }) {
+export function NumeralKeys({ text, isBesideForm, onChangeText }) {
   const styles = useStyles();
   const { haptics } = useServices();
   const bottomInset = useBottomInset();
@@ -40,7 +40,12 @@ export function NumeralKeys({ text, onChangeText }) {
     letters.map((letter) => renderLetter(letter, LETTER_VALUES[letter]));
 
   return (
-    <View style={[styles.panel, { paddingBottom: bottomInset + spacing.xs }]}>
+    <View
+      style={[
+        styles.panel,
+        isBesideForm ? styles.sidePanel : { paddingBottom: bottomInset + spacing.xs },
+      ]}
+    >
       <View style={styles.row}>{renderLetters(UNITS)}</View>
       <View style={styles.row}>{renderLetters(TENS)}</View>
       <View style={styles.row}>
@@ -66,6 +71,7 @@ export function NumeralKeys({ text, onChangeText }) {
 
 const useStyles = createStylesHook((colors) => ({
   panel: { alignItems: 'center', paddingTop: spacing.xs, backgroundColor: colors.surfaceMuted },
+  sidePanel: { paddingBottom: spacing.xs, paddingHorizontal: 2, borderRadius: radii.card },
   row: {
     flexDirection: 'row-reverse',
     width: '100%',

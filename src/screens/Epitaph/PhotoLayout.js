@@ -12,11 +12,11 @@ import { createStylesHook } from '../../theme/useTheme.js';
 // Two lines of text. When the keyboard leaves less, the photo gives way.
 const MIN_TEXT_HEIGHT = 96;
 
-/** Shows one of `photos` above `children`, or beside them on a tablet and in landscape. */
-export function PhotoLayout({ photos, isPhotoShown, children }) {
+/** Shows one of `photos` above `children`, or beside them on a tablet and in landscape unless `isNarrow`. */
+export function PhotoLayout({ photos, isPhotoShown, isNarrow, children }) {
   const styles = useStyles();
   const { width, height, fontScale } = useWindowDimensions();
-  const isSideBySide = useIsTablet() || width > height;
+  const isSideBySide = (useIsTablet() || width > height) && !isNarrow;
   const [photoIndex, setPhotoIndex] = useState(() => photos.indexOf(getMainPhoto(photos)));
   const photoCount = photos.length;
   // A photo can finish importing while the editor is open.

@@ -8,6 +8,7 @@ import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { selectMonumentField, selectRecord } from '../../store/monumentSelectors.js';
 import { removeMonument } from '../../store/monumentThunks.js';
 import { describeDeletion } from './describeDeletion.js';
+import { EpitaphButton } from './epitaph/EpitaphButton.js';
 
 /** The native header and the deletion that its menu offers. */
 export function MonumentHeader({ monumentId }) {
@@ -39,6 +40,7 @@ export function MonumentHeader({ monumentId }) {
   return (
     <>
       <ScreenHeader title={title} subtitle={<SaveStatus />}>
+        {number !== undefined && <EpitaphButton monumentId={monumentId} />}
         {number !== undefined && (
           <MenuButton label="Monument options" title={title} actions={[deleteAction]} />
         )}

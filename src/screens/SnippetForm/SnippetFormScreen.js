@@ -128,7 +128,7 @@ export function SnippetFormScreen({ navigation, route }) {
         isVisible={isDeleteOpen}
         title="Delete this snippet?"
         message="Epitaphs that use it stay as they are."
-        confirmTitle="Delete"
+        confirmTitle="Delete snippet"
         onConfirm={deleteSnippet}
         onClose={() => setIsDeleteOpen(false)}
         onClosed={() => setIsSheetPresented(false)}

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button.js';
+import { FieldRow } from '../../components/Field.js';
 import { MenuButton } from '../../components/MenuButton.js';
 import { BottomBar, Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
@@ -96,15 +97,17 @@ export function SnippetsScreen({ navigation, route }) {
       </ScreenHeader>
       <View style={styles.column}>
         <View style={styles.controls}>
-          <SearchField label="Search snippets" value={searchText} onChangeText={setSearchText} />
-          {searchText.trim() === '' && (
-            <SegmentedControl
-              label="Script"
-              options={toOptions(SCRIPT_LABELS)}
-              value={script}
-              onChange={(value) => navigation.setParams({ script: value })}
-            />
-          )}
+          <FieldRow minChildWidth={260}>
+            <SearchField label="Search snippets" value={searchText} onChangeText={setSearchText} />
+            {searchText.trim() === '' && (
+              <SegmentedControl
+                label="Script"
+                options={toOptions(SCRIPT_LABELS)}
+                value={script}
+                onChange={(value) => navigation.setParams({ script: value })}
+              />
+            )}
+          </FieldRow>
         </View>
         <QueryContent query={query} errorTitle="The snippets could not be read">
           {(snippets) => (
@@ -130,5 +133,5 @@ export function SnippetsScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: layout.columnMaxWidth },
-  controls: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  controls: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -73,7 +73,7 @@ describe.each([
   ['the placement', () => pickOption('Placement', 'Top'), [{ placement: 'top' }]],
   ['the script', () => press('Latin', 'radio'), [{ script: 'latin' }]],
   ['the translation', () => addTranslation('Here'), [{ translation: 'Here' }]],
-  ['the only block', () => pressKeys('Options of block 1', 'Delete block'), []],
+  ['the only block', () => pressKeys('Options for block 1', 'Delete block'), []],
 ])('changing %s', (title, editBlock, expected) => {
   test('is stored', async () => {
     const services = await launchInEditor([{ lines: ['א'] }]);
@@ -93,20 +93,20 @@ describe.each([
 
 test('a block moves up', async () => {
   const services = await launchInEditor(TWO_BLOCKS);
-  await pressKeys('Options of block 2', 'Move up');
+  await pressKeys('Options for block 2', 'Move up');
   expect(await readStoredLines(services)).toEqual(['ג', 'א', 'ב']);
 });
 
 test('undo reverses a move', async () => {
   const services = await launchInEditor(TWO_BLOCKS);
-  await pressKeys('Options of block 1', 'Move down', 'Undo');
+  await pressKeys('Options for block 1', 'Move down', 'Undo');
   expect(await readStoredLines(services)).toEqual(['א', 'ב', 'ג']);
 });
 
 test('the notice of a deleted block brings it back', async () => {
   const services = await launchInEditor(TWO_BLOCKS);
   await selectText('Line 1');
-  await pressKeys('Options of block 1', 'Delete block', 'Bring it back');
+  await pressKeys('Options for block 1', 'Delete block', 'Bring it back');
   expect(await readStoredLines(services)).toEqual(['א', 'ב', 'ג']);
 });
 

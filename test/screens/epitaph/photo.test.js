@@ -44,3 +44,18 @@ test.each([
   await launchInEditor([], TWO_PHOTOS);
   expect(screen.getByTestId('photo-layout')).toHaveStyle({ flexDirection: 'row' });
 });
+
+test('the photo is above the text when the keypad takes the side of a landscape phone', async () => {
+  Dimensions.set({ window: { ...initialWindow, width: 844, height: 390 } });
+  await launchInEditor([], TWO_PHOTOS);
+  expect(screen.getByRole('button', { name: 'Alef' })).toBeOnTheScreen();
+  expect(screen.getByTestId('photo-layout')).not.toHaveStyle({ flexDirection: 'row' });
+});
+
+test('rotating a phone keeps the open tab', async () => {
+  Dimensions.set({ window: { ...initialWindow, width: 390, height: 844 } });
+  await launchInEditor([], TWO_PHOTOS);
+  await press('Points', 'tab');
+  act(() => Dimensions.set({ window: { ...initialWindow, width: 844, height: 390 } }));
+  expect(screen.getByRole('button', { name: 'Qamats' })).toBeOnTheScreen();
+});

@@ -27,3 +27,8 @@ test('the preview shows the edit after going back', async () => {
   await pressKeys('Alef', 'Back');
   expect(screen.getByText('\u200Fא')).toBeOnTheScreen();
 });
+
+test('a screen reader reads a block as one button with numbered lines', async () => {
+  await launchWithLines('Hier ruht', 'Sara');
+  expect(screen.getByRole('button', { name: 'Front. 1: Hier ruht. 2: Sara' })).toBeOnTheScreen();
+});

@@ -23,7 +23,7 @@ async function changeMeaning(meaning) {
   await press('Save');
 }
 
-const deleteSnippet = () => pressKeys(/^לפ״ק, /, 'Delete snippet', 'Delete');
+const deleteSnippet = () => pressKeys(/^לפ״ק, /, 'Delete snippet', 'Delete snippet');
 const openRestore = () => pressKeys('Snippet options', 'Restore built-in snippets');
 
 test('an added snippet survives a restart', async () => {

@@ -65,7 +65,7 @@ export function BlockHeader({ blockId, blockIndex, blockCount, script, labelSuff
         />
       </View>
       <MenuButton
-        label={`Options of block ${blockIndex + 1}`}
+        label={`Options for block ${blockIndex + 1}`}
         title={`Block ${blockIndex + 1}: ${PLACEMENT_LABELS[placement]}`}
         actions={actions}
       />

@@ -1,5 +1,5 @@
 import { memo, useEffect, useRef } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 import { useRevealInput } from '../../../components/FormScrollView.js';
 import { LINE_ROW_STYLES, LINE_TEXT_STYLES, LineNumber } from '../../../components/LineNumber.js';
 import { getLineDirection, getScriptDirection } from '../../../epitaph/direction.js';
@@ -11,6 +11,7 @@ import { LineMenu } from './LineMenu.js';
 import { useLineInput } from './useLineInput.js';
 
 const { fontSize, lineHeight } = textVariants.transcription;
+const VERTICAL_PADDING = (touchTargets.minimum - lineHeight) / 2;
 
 // The keyboard must not change what is typed.
 const VERBATIM_INPUT_PROPS = {
@@ -27,6 +28,7 @@ export const LineRow = memo(function LineRow({ blockId, lineIndex, script, label
   const text = useEditorSelector((state) => getBlock(state, blockId)?.lines[lineIndex] ?? '');
   const isActive = useEditorSelector((state) => isOnLine(state.cursor, blockId, lineIndex));
   const inputProps = useLineInput({ blockId, lineIndex, text, isActive });
+  const rowHeight = lineHeight * useWindowDimensions().fontScale + 2 * VERTICAL_PADDING;
   const rowRef = useRef(null);
   const revealInput = useRevealInput();
 
@@ -58,7 +60,9 @@ export const LineRow = memo(function LineRow({ blockId, lineIndex, script, label
         cursorColor={colors.accent}
         style={[styles.input, LINE_TEXT_STYLES[getLineDirection(text, script)]]}
       />
-      <View style={styles.menu}>{isActive && <LineMenu lineIndex={lineIndex} />}</View>
+      <View style={[styles.menu, { height: rowHeight }]}>
+        {isActive && <LineMenu lineIndex={lineIndex} />}
+      </View>
     </View>
   );
 });
@@ -66,11 +70,12 @@ export const LineRow = memo(function LineRow({ blockId, lineIndex, script, label
 const useStyles = createStylesHook((colors) => ({
   row: { borderRadius: radii.field },
   active: { backgroundColor: colors.selection },
-  number: { paddingTop: spacing.xs },
+  number: { paddingTop: VERTICAL_PADDING },
   input: {
     minWidth: 0,
-    minHeight: lineHeight + 2 * spacing.xs,
-    padding: spacing.xs,
+    minHeight: touchTargets.minimum,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: VERTICAL_PADDING,
     color: colors.text,
     fontSize,
     lineHeight,
@@ -81,6 +86,5 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     width: touchTargets.minimum - 2 * spacing.sm,
-    height: lineHeight + 2 * spacing.xs,
   },
 }));

@@ -1,5 +1,6 @@
 import { useEffect, useLayoutEffect, useRef } from 'react';
 import { useDispatch } from 'react-redux';
+import { SELECTION_ECHO_TIMEOUT_MS } from '../../../components/HebrewKeypad.js';
 import {
   getBlock,
   getBuffer,
@@ -13,10 +14,6 @@ import { ENTER_KEY } from '../../../epitaph/toolbarKeys.js';
 import { useServices } from '../../../hooks/useServices.js';
 import { flushEdits } from '../../../store/autosaveThunks.js';
 import { useEditor, useEditorSelector } from '../editorStore.js';
-
-// Android reports the selections that the app sets, and during fast typing a report can arrive
-// after the next key. Reports this soon after a focus request are not the user's.
-const SELECTION_ECHO_TIMEOUT_MS = 150;
 
 /**
  * Connects the `TextInput` of one line to the editor's cursor, and returns its props. The

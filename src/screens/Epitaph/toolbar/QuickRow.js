@@ -32,13 +32,13 @@ function QuickKey({ definition, buffer, onKey }) {
 }
 
 /** The completions and the marks that stay visible on every tab. */
-export function QuickRow({ script, snippets, hasGereshKeys, height, onKey }) {
+export function QuickRow({ script, snippets, hasGereshKeys, height, onKey, style }) {
   const index = useMemo(() => createCompletionIndex(snippets, script), [snippets, script]);
   const buffer = getBuffer(useEditorSelector((state) => state));
   const completions = findCompletions(buffer, index);
 
   return (
-    <View style={[styles.row, { height }]}>
+    <View style={[styles.row, { height }, style]}>
       <View style={styles.completions}>
         {completions.map((key) => (
           <KeyButton

@@ -7,10 +7,9 @@ import { Touchable } from '../../../components/Touchable.js';
 import { createSnippetKey } from '../../../epitaph/completion.js';
 import { groupSnippets } from '../../../epitaph/snippetLists.js';
 import { ROUTES } from '../../../navigation/routes.js';
-import { spacing } from '../../../theme/tokens.js';
+import { spacing, touchTargets } from '../../../theme/tokens.js';
 import { createStylesHook } from '../../../theme/useTheme.js';
 
-const GROUP_HEIGHT = 44;
 const ROW_HEIGHT = 55;
 
 const getLabel = (key) => [key.text, key.name].filter(Boolean).join(', ');
@@ -130,7 +129,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   group: {
     justifyContent: 'center',
-    height: GROUP_HEIGHT,
+    height: touchTargets.minimum,
     paddingHorizontal: spacing.sm,
   },
   selectedGroup: {

@@ -3,21 +3,22 @@ import { AppText } from '../../../components/AppText.js';
 import { IconButton } from '../../../components/IconButton.js';
 import { KEY_TEXT_PROPS } from '../../../components/KeyButton.js';
 import { Touchable } from '../../../components/Touchable.js';
-import { spacing } from '../../../theme/tokens.js';
+import { spacing, touchTargets } from '../../../theme/tokens.js';
 import { createStylesHook } from '../../../theme/useTheme.js';
 
 export const LETTERS_TAB = 'Letters';
 export const SNIPPETS_TAB = 'Abbreviations';
 
-const BAR_HEIGHT = 44;
 // Below this width, five tabs do not fit with their full titles.
 const FULL_TITLES_MIN_WIDTH = 390;
 
-export function TabBar({ tabs, selectedTab, onSelect, onShowKeypad, onHide }) {
+export function TabBar({ tabs, selectedTab, onSelect, onShowKeypad, onHide, style }) {
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width < FULL_TITLES_MIN_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow =
+    width < FULL_TITLES_MIN_WIDTH * Math.min(fontScale, KEY_TEXT_PROPS.maxFontSizeMultiplier);
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, style]}>
       <ScrollView
         role="tablist"
         horizontal
@@ -51,27 +52,21 @@ export function TabBar({ tabs, selectedTab, onSelect, onShowKeypad, onHide }) {
           label="Use Hebrew keypad"
           color="accent"
           onPress={onShowKeypad}
-          style={styles.button}
         />
       )}
-      <IconButton
-        icon="chevron-down"
-        label="Hide keys"
-        color="textMuted"
-        onPress={onHide}
-        style={styles.button}
-      />
+      <IconButton icon="chevron-down" label="Hide keys" color="textMuted" onPress={onHide} />
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  bar: { flexDirection: 'row', height: BAR_HEIGHT },
+  bar: { flexDirection: 'row', height: touchTargets.minimum },
   tabs: { flexGrow: 1 },
   tab: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    minWidth: touchTargets.minimum,
     maxWidth: 112,
     paddingHorizontal: spacing.xs,
   },
@@ -82,5 +77,4 @@ const useStyles = createStylesHook((colors) => ({
     fontSize: 13,
   },
   selectedTitle: { borderBottomColor: colors.accent },
-  button: { minWidth: BAR_HEIGHT, minHeight: BAR_HEIGHT },
 }));

@@ -1,39 +1,46 @@
 import { useCallback, useMemo, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BottomKeyRow, LetterKeys, useKeyRowHeight } from '../../../components/HebrewKeypad.js';
 import { KEY_MARGIN } from '../../../components/KeyButton.js';
 import { useBottomInset } from '../../../components/Screen.js';
 import { moveCursor, pressKey, requestFocus } from '../../../epitaph/editorState.js';
 import { listScriptSnippets } from '../../../epitaph/snippetLists.js';
 import { getKeysByTab } from '../../../epitaph/toolbarKeys.js';
+import { useIsPhoneLandscape } from '../../../hooks/useIsPhoneLandscape.js';
 import { useIsTablet } from '../../../hooks/useIsTablet.js';
 import { useServices } from '../../../hooks/useServices.js';
 import { layout } from '../../../theme/tokens.js';
 import { createStylesHook } from '../../../theme/useTheme.js';
 import { useEditor } from '../editorStore.js';
 import { KeyPanel } from './KeyPanel.js';
-import { BottomKeyRow, LetterKeys } from './Keypad.js';
 import { QuickRow } from './QuickRow.js';
 import { SnippetPanel, SnippetStrip } from './SnippetPanel.js';
 import { LETTERS_TAB, SNIPPETS_TAB, TabBar } from './TabBar.js';
 
 const STRIP_HEIGHT = 58;
-
-function getRowHeight(windowHeight) {
-  if (windowHeight < 480) return 38;
-  return windowHeight < 700 ? 44 : 52;
-}
+// As wide as a phone in portrait.
+const SIDE_WIDTH = 400;
 
 /**
  * With the keypad, a tab's panel replaces the letters until a key is chosen; a tablet shows both.
- * With the system keyboard, a tab opens a single row above it.
+ * With the system keyboard, a tab opens a single row above it. `isBesideText` makes the toolbar a
+ * column of the screen's height.
  */
-export function Toolbar({ script, snippets, usesKeypad, onToggleKeypad, onOpenHelp }) {
+export function Toolbar({
+  script,
+  snippets,
+  usesKeypad,
+  isBesideText,
+  onToggleKeypad,
+  onOpenHelp,
+}) {
   const styles = useStyles();
   const editor = useEditor();
   const { haptics } = useServices();
-  const rowHeight = getRowHeight(useWindowDimensions().height);
-  const isSplit = useIsTablet() && usesKeypad;
+  const rowHeight = useKeyRowHeight();
+  const hasSingleBar = useIsPhoneLandscape() && !usesKeypad;
+  const isSplit = useIsTablet() && usesKeypad && !isBesideText;
   const hasLettersTab = usesKeypad && !isSplit;
   // iOS reports an empty keyboard while the keypad shows, and that covers no bottom bar.
   const safeAreaInset = useSafeAreaInsets().bottom;
@@ -83,29 +90,39 @@ export function Toolbar({ script, snippets, usesKeypad, onToggleKeypad, onOpenHe
     <View
       style={[
         styles.toolbar,
-        { paddingBottom: (usesKeypad ? safeAreaInset : keyboardInset) + KEY_MARGIN },
+        isBesideText
+          ? styles.sideToolbar
+          : { paddingBottom: (usesKeypad ? safeAreaInset : keyboardInset) + KEY_MARGIN },
       ]}
     >
-      <View style={styles.content}>
-        <QuickRow
-          script={script}
-          snippets={scriptSnippets}
-          hasGereshKeys={script === 'hebrew' && !usesKeypad}
-          height={Math.max(rowHeight, 44)}
-          onKey={handleKey}
-        />
-        <TabBar
-          tabs={[...(hasLettersTab ? [LETTERS_TAB] : []), SNIPPETS_TAB, ...Object.keys(keysByTab)]}
-          selectedTab={openTab ?? LETTERS_TAB}
-          onSelect={selectTab}
-          onShowKeypad={script === 'hebrew' && !usesKeypad ? toggleKeypad : undefined}
-          onHide={() => editor.apply(moveCursor, null)}
-        />
+      <View style={[styles.content, isBesideText && styles.fill]}>
+        <View style={hasSingleBar && styles.row}>
+          <QuickRow
+            script={script}
+            snippets={scriptSnippets}
+            hasGereshKeys={script === 'hebrew' && !usesKeypad}
+            height={rowHeight}
+            style={hasSingleBar && styles.fill}
+            onKey={handleKey}
+          />
+          <TabBar
+            tabs={[
+              ...(hasLettersTab ? [LETTERS_TAB] : []),
+              SNIPPETS_TAB,
+              ...Object.keys(keysByTab),
+            ]}
+            selectedTab={openTab ?? LETTERS_TAB}
+            onSelect={selectTab}
+            onShowKeypad={script === 'hebrew' && !usesKeypad ? toggleKeypad : undefined}
+            onHide={() => editor.apply(moveCursor, null)}
+            style={hasSingleBar && styles.fill}
+          />
+        </View>
         {usesKeypad ? (
-          <View style={[styles.row, { height: 4 * rowHeight }]}>
+          <View style={[styles.row, isBesideText ? styles.fill : { height: 4 * rowHeight }]}>
             {isSplit && <View style={styles.sidePanel}>{panel}</View>}
             <View style={styles.keypad}>
-              <View style={{ height: 3 * rowHeight }}>
+              <View style={[styles.letterRows, panel && !isSplit && styles.scrollEdge]}>
                 {panel && !isSplit ? panel : <LetterKeys onKey={handleKey} />}
               </View>
               <BottomKeyRow onKey={handleKey} onShowKeyboard={toggleKeypad} />
@@ -126,8 +143,18 @@ const useStyles = createStylesHook((colors) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.surfaceMuted,
   },
+  sideToolbar: {
+    width: SIDE_WIDTH,
+    maxWidth: '55%',
+    borderTopWidth: 0,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.border,
+  },
+  fill: { flex: 1 },
   content: { alignSelf: 'center', width: '100%', maxWidth: layout.wideMaxWidth },
   row: { flexDirection: 'row', gap: 4 * KEY_MARGIN },
   sidePanel: { flex: 2 },
   keypad: { flex: 3 },
+  letterRows: { flex: 3 },
+  scrollEdge: { borderBottomWidth: 1, borderBottomColor: colors.borderStrong },
 }));

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
 import { Badge } from '../../../components/Badge.js';
 import { LINE_ROW_STYLES, LINE_TEXT_STYLES, LineNumber } from '../../../components/LineNumber.js';
+import { Touchable } from '../../../components/Touchable.js';
 import {
   addDirectionMark,
   getLineDirection,
@@ -24,14 +25,28 @@ function LinePreview({ line, lineIndex, script }) {
   );
 }
 
-export function BlockPreview({ block }) {
+function describeBlock({ placement, positionNote, lines, translation }) {
+  const numberedLines = lines.map((line, lineIndex) => `${lineIndex + 1}: ${line}`);
+  return [PLACEMENT_LABELS[placement], positionNote, ...numberedLines, translation]
+    .filter(Boolean)
+    .join('. ');
+}
+
+export function BlockPreview({ block, onPress }) {
   return (
-    <View style={styles.block}>
+    <Touchable
+      label={describeBlock(block)}
+      accessibilityHint="Opens the epitaph editor"
+      onPress={onPress}
+      style={styles.block}
+    >
       <View style={styles.heading}>
         <Badge text={PLACEMENT_LABELS[block.placement]} />
-        <AppText variant="helper" color="textMuted" style={styles.note}>
-          {block.positionNote}
-        </AppText>
+        {block.positionNote !== '' && (
+          <AppText variant="helper" color="textMuted">
+            {block.positionNote}
+          </AppText>
+        )}
       </View>
       <View>
         {block.lines.map((line, lineIndex) => (
@@ -43,12 +58,11 @@ export function BlockPreview({ block }) {
           {block.translation}
         </AppText>
       )}
-    </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   block: { gap: spacing.xs },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  note: { flex: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
 });

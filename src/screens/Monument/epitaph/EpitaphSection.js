@@ -1,10 +1,9 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText.js';
 import { Button } from '../../../components/Button.js';
 import { Card } from '../../../components/Card.js';
-import { Touchable } from '../../../components/Touchable.js';
 import { ROUTES } from '../../../navigation/routes.js';
 import { selectChildren } from '../../../store/monumentSelectors.js';
 import { spacing } from '../../../theme/tokens.js';
@@ -22,16 +21,15 @@ export function EpitaphSection({ monumentId }) {
   const openEditor = () => navigation.navigate(ROUTES.epitaph, { monumentId });
 
   return (
-    <Card title="Epitaph" icon="text">
+    <Card title="Epitaph" icon="text-box-edit-outline">
       {hasBlocks ? (
-        // Screen readers read the lines one by one, and open the editor with the button below.
-        <Touchable role="none" accessible={false} onPress={openEditor} style={styles.blocks}>
+        <View style={styles.blocks}>
           {blocks.map((block) => (
-            <BlockPreview key={block.id} block={block} />
+            <BlockPreview key={block.id} block={block} onPress={openEditor} />
           ))}
-        </Touchable>
+        </View>
       ) : (
-        <AppText color="textMuted">Copy the inscription line by line, as it is carved.</AppText>
+        <AppText color="textMuted">Copy the epitaph line by line, as it is carved.</AppText>
       )}
       <Button
         title={hasBlocks ? 'Edit epitaph' : 'Transcribe epitaph'}

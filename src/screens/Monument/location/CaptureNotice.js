@@ -6,7 +6,7 @@ import { formatAccuracy, isLowAccuracy } from '../../../location/positions.js';
 export function CaptureNotice({ capture, position, onEnterManually }) {
   const { system } = useServices();
   const settingsAction = { title: 'Open settings', onPress: system.openSettings };
-  const manualAction = { title: 'Type coordinates', onPress: onEnterManually };
+  const manualAction = { title: 'Enter position', onPress: onEnterManually };
 
   if (capture.status === 'denied') {
     return (
@@ -14,7 +14,7 @@ export function CaptureNotice({ capture, position, onEnterManually }) {
         tone="warning"
         icon="map-marker-off-outline"
         title="Location is not allowed"
-        message="Allow it in settings and tap Recapture, or type the coordinates."
+        message="Allow it in settings and tap Recapture, or enter the position manually."
         actions={[settingsAction, manualAction]}
       />
     );

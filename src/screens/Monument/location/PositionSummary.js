@@ -45,8 +45,8 @@ export function PositionSummary({ position, isSearching, onClear }) {
 
 export function CaptureProgress({ remainingSeconds }) {
   return (
-    <View style={styles.row}>
-      <View style={styles.grow}>
+    <View style={styles.progress}>
+      <View style={styles.bar}>
         <ProgressBar
           fraction={1 - remainingSeconds / CAPTURE_SECONDS}
           label="Finding the best position"
@@ -65,5 +65,7 @@ const styles = StyleSheet.create({
   // As high as the coordinates, so that the first fix does not move the buttons.
   placeholder: { paddingVertical: 1 },
   inset: { margin: -spacing.md, marginLeft: 0 },
-  countdown: { maxWidth: '70%', fontVariant: ['tabular-nums'] },
+  progress: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  bar: { flexGrow: 1, flexBasis: 64 },
+  countdown: { fontVariant: ['tabular-nums'] },
 });

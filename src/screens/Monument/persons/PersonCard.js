@@ -7,11 +7,15 @@ import { SegmentedControl } from '../../../components/SegmentedControl.js';
 import { PERSON_DATE_FIELDS } from '../../../dates/personDateFields.js';
 import { SEX_LABELS, toOptions } from '../../../models/enums.js';
 import { ROUTES } from '../../../navigation/routes.js';
+import { NoteField } from '../NoteField.js';
+import { useFocusOrder } from '../useFocusOrder.js';
 import { DateOrderWarning } from './DateOrderWarning.js';
 import { DateSuggestions } from './DateSuggestions.js';
+import { HebrewNameField } from './HebrewNameField.js';
 import { PersonDateField } from './PersonDateField.js';
 import { PersonMenu } from './PersonMenu.js';
 
+const NAME_FIELDS = ['givenName', 'surname', 'fatherName', 'hebrewName'];
 const SEX_OPTIONS = toOptions(SEX_LABELS);
 const DATE_FIELDS = Object.values(PERSON_DATE_FIELDS);
 
@@ -24,6 +28,7 @@ function SexField({ label, ...target }) {
 export function PersonCard({ monumentId, personId, order, personCount, isNew, suggestions }) {
   const navigation = useNavigation();
   const target = { monumentId, collection: 'persons', id: personId };
+  const focusProps = useFocusOrder(NAME_FIELDS);
 
   // Screen readers need to tell the fields of several persons apart.
   const qualifyLabel = (label) => (order === 0 ? label : `${label}, person ${order + 1}`);
@@ -36,6 +41,7 @@ export function PersonCard({ monumentId, personId, order, personCount, isNew, su
         field={field}
         {...target}
         {...getLabelProps(label)}
+        {...focusProps[field]}
         {...inputProps}
       />
     );
@@ -51,9 +57,9 @@ export function PersonCard({ monumentId, personId, order, personCount, isNew, su
         {renderTextField('givenName', 'Given name', { autoCapitalize: 'words', autoFocus: isNew })}
         {renderTextField('surname', 'Surname', { autoCapitalize: 'words' })}
       </FieldRow>
-      <FieldRow>
+      <FieldRow minChildWidth={220}>
         {renderTextField('fatherName', 'Father’s name', { autoCapitalize: 'words' })}
-        {renderTextField('hebrewName', 'Hebrew name', { autoCapitalize: 'words' })}
+        <HebrewNameField target={target} qualifyLabel={qualifyLabel} {...focusProps.hebrewName} />
       </FieldRow>
       <SexField label={qualifyLabel('Sex')} {...target} />
       <FieldRow minChildWidth={130}>
@@ -83,7 +89,7 @@ export function PersonCard({ monumentId, personId, order, personCount, isNew, su
         variant="text"
         onPress={() => navigation.navigate(ROUTES.dateConverter, { monumentId, personId })}
       />
-      {renderTextField('notes', 'Notes', { multiline: true })}
+      <NoteField field="notes" {...target} {...getLabelProps('Notes')} />
     </Card>
   );
 }

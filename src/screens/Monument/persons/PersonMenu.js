@@ -27,7 +27,7 @@ export function PersonMenu({ target, order, personCount }) {
   ];
   const deleteAction = {
     title: 'Delete person',
-    icon: 'delete-outline',
+    icon: 'trash-can-outline',
     isDestructive: true,
     onPress: () => setIsConfirming(true),
   };

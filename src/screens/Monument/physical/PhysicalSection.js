@@ -3,6 +3,8 @@ import { Card } from '../../../components/Card.js';
 import { FieldRow } from '../../../components/Field.js';
 import { RecordField } from '../../../components/RecordField.js';
 import { parseDimension } from '../../../models/parseDimension.js';
+import { NoteField } from '../NoteField.js';
+import { useFocusOrder } from '../useFocusOrder.js';
 import { ConditionField } from './ConditionField.js';
 import { PreviousStoneOffer } from './PreviousStoneOffer.js';
 import { TermField } from './TermField.js';
@@ -11,6 +13,7 @@ import { MATERIALS, SHAPES } from './vocabulary.js';
 const DIMENSION_LABELS = { heightCm: 'Height', widthCm: 'Width', thicknessCm: 'Thickness' };
 
 export function PhysicalSection({ monumentId }) {
+  const focusProps = useFocusOrder(Object.keys(DIMENSION_LABELS));
   return (
     <Card
       title="Physical"
@@ -31,23 +34,18 @@ export function PhysicalSection({ monumentId }) {
             accessibilityHint="In centimetres"
             parse={parseDimension}
             keyboardType="decimal-pad"
-            returnKeyType="done"
+            {...focusProps[field]}
           />
         ))}
       </FieldRow>
       <PreviousStoneOffer monumentId={monumentId} />
+      <TermField monumentId={monumentId} field="shape" label="Shape" terms={SHAPES} />
       <FieldRow minChildWidth={148}>
         <TermField monumentId={monumentId} field="material" label="Material" terms={MATERIALS} />
         <ConditionField monumentId={monumentId} />
       </FieldRow>
-      <TermField monumentId={monumentId} field="shape" label="Shape" terms={SHAPES} />
-      <RecordField monumentId={monumentId} field="decoration" label="Decoration" multiline />
-      <RecordField
-        monumentId={monumentId}
-        field="conditionNotes"
-        label="Condition notes"
-        multiline
-      />
+      <NoteField monumentId={monumentId} field="conditionNotes" label="Condition notes" />
+      <NoteField monumentId={monumentId} field="decoration" label="Decoration" />
     </Card>
   );
 }

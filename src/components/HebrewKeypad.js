@@ -1,15 +1,27 @@
 import { memo, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { KeyButton } from '../../../components/KeyButton.js';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   BACKSPACE_KEY,
   ENTER_KEY,
   GERESH_KEYS,
   HEBREW_LETTER_ROWS,
   SPACE_KEY,
-} from '../../../epitaph/toolbarKeys.js';
+} from '../epitaph/toolbarKeys.js';
+import { touchTargets } from '../theme/tokens.js';
+import { AppText } from './AppText.js';
+import { KEY_TEXT_PROPS, KeyButton } from './KeyButton.js';
+
+// Android reports the selections that the app sets, and during fast typing a report can arrive
+// after the next key. An input ignores reports for this long after it has set its selection.
+export const SELECTION_ECHO_TIMEOUT_MS = 150;
 
 const REPEAT_INTERVAL_MS = 90;
+const TALL_WINDOW_MIN_HEIGHT = 700;
+
+export function useKeyRowHeight() {
+  const { height } = useWindowDimensions();
+  return height < TALL_WINDOW_MIN_HEIGHT ? touchTargets.minimum : touchTargets.field;
+}
 
 function CharacterKeys({ keys, onKey }) {
   return keys.map((key) => (
@@ -52,15 +64,18 @@ function BackspaceKey({ onKey }) {
   );
 }
 
-export function BottomKeyRow({ onKey, onShowKeyboard }) {
+/** `onShowKeyboard` adds a key for the system keyboard. `onDone` replaces New line with Done. */
+export function BottomKeyRow({ onKey, onShowKeyboard, onDone }) {
   return (
     <View style={styles.bottomRow}>
-      <KeyButton
-        label="Use system keyboard"
-        icon="keyboard-outline"
-        onPress={onShowKeyboard}
-        style={styles.wideKey}
-      />
+      {onShowKeyboard && (
+        <KeyButton
+          label="Use system keyboard"
+          icon="keyboard-outline"
+          onPress={onShowKeyboard}
+          style={styles.wideKey}
+        />
+      )}
       <CharacterKeys keys={GERESH_KEYS} onKey={onKey} />
       <KeyButton
         label={SPACE_KEY.name}
@@ -69,13 +84,21 @@ export function BottomKeyRow({ onKey, onShowKeyboard }) {
         style={styles.spaceKey}
       />
       <BackspaceKey onKey={onKey} />
-      <KeyButton
-        label={ENTER_KEY.name}
-        icon="keyboard-return"
-        tone="primary"
-        onPress={() => onKey(ENTER_KEY)}
-        style={styles.wideKey}
-      />
+      {onDone ? (
+        <KeyButton label="Done" tone="primary" onPress={onDone} style={styles.doneKey}>
+          <AppText variant="bodyStrong" color="onPrimary" {...KEY_TEXT_PROPS}>
+            Done
+          </AppText>
+        </KeyButton>
+      ) : (
+        <KeyButton
+          label={ENTER_KEY.name}
+          icon="keyboard-return"
+          tone="primary"
+          onPress={() => onKey(ENTER_KEY)}
+          style={styles.wideKey}
+        />
+      )}
     </View>
   );
 }
@@ -85,5 +108,6 @@ const styles = StyleSheet.create({
   bottomRow: { flex: 1, flexDirection: 'row' },
   key: { flex: 1 },
   wideKey: { flex: 1.2 },
+  doneKey: { flex: 2 },
   spaceKey: { flex: 2.6 },
 });
