@@ -5,6 +5,7 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { AppError } from '../models/AppError.js';
 import { isStorageFull } from './fileErrors.js';
 import { files } from './files.js';
@@ -14,6 +15,10 @@ import { parseExifTime } from './parseExifTime.js';
 
 // At quality 1 the picker copies the original bytes instead of encoding them again.
 const PICKER_OPTIONS = { mediaTypes: ['images'], quality: 1, exif: true };
+
+// The iOS camera returns pixels, which the picker always encodes. Quality 1 would multiply the file
+// size with no visible gain.
+const CAMERA_OPTIONS = Platform.OS === 'ios' ? { quality: 0.9 } : {};
 
 function toAsset({ uri, width, height, exif }) {
   return { uri, width, height, takenAt: parseExifTime(exif) };
@@ -67,7 +72,7 @@ export const imagePicker = {
   async takePhoto() {
     const { granted } = await requestCameraPermissionsAsync();
     if (!granted) throw new AppError('CAMERA_DENIED', 'Camera permission is denied');
-    const [asset = null] = await launchPicker(launchCameraAsync);
+    const [asset = null] = await launchPicker(launchCameraAsync, CAMERA_OPTIONS);
     return asset;
   },
 

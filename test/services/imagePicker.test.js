@@ -5,6 +5,7 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { imagePicker } from '../../src/services/imagePicker.js';
 import { createHeicBytes, createJpegBytes } from '../fakes/imageBytes.js';
 import {
@@ -56,12 +57,12 @@ describe('takePhoto', () => {
     await picking;
   });
 
-  test('asks for the original bytes of an image', async () => {
+  test('asks for the original bytes on Android, and for quality 0.9 on iOS', async () => {
     launchCameraAsync.mockResolvedValue(RESULT);
     await imagePicker.takePhoto();
     expect(launchCameraAsync).toHaveBeenCalledWith({
       mediaTypes: ['images'],
-      quality: 1,
+      quality: Platform.select({ android: 1, ios: 0.9 }),
       exif: true,
     });
   });
