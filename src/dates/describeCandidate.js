@@ -19,6 +19,8 @@ const WARNING_MESSAGES = {
     `The stone says ${WEEKDAY_NAMES[writtenWeekday - 1]}. Check the day and the year.`,
   CIVIL_DATE_DIFFERS: ({ civilDate }) =>
     `The civil date on the stone, ${formatLongDate(civilDate)}, differs.`,
+  PART_MISREAD: ({ part }) =>
+    `The two dates agree if the Hebrew ${part} is miscarved or misread. Choose one.`,
   AFTER_SUNSET: () =>
     'The civil date on the stone is one day earlier. Both are right if it was after sunset.',
   AT_NIGHT: () => 'It was at night, so it may have been before or after midnight.',

@@ -2,10 +2,11 @@ import { foldSearchText } from '../search/foldSearchText.js';
 
 // One entry per month: its Roman numeral, then its names in the nominative and genitive. The
 // languages are English, German, Dutch, French, Italian, Spanish, Portuguese, Romanian, Hungarian,
-// Latin, Polish, Czech, Lithuanian, Russian, Ukrainian, Belarusian and Hebrew.
+// Latin, Polish, Czech, Lithuanian, Russian, Ukrainian, Belarusian and Hebrew. German contractions
+// such as "Dezbr." come last.
 const MONTH_SPELLINGS = [
   `I january januari januarii januarius jänner janvier gennaio enero janeiro ianuarie styczeń
-   stycznia leden ledna sausis sausio январь января січень січня студзень студзеня ינואר`,
+   stycznia leden ledna sausis sausio январь января січень січня студзень студзеня ינואר janr`,
   `II february februari februarii februarius feber février febbraio febrero fevereiro februarie luty
    lutego únor února vasaris vasario февраль февраля лютий лютого люты лютага פברואר`,
   `III march märz maerz mrz maart mars marzo março martie március martii martius marzec marca březen
@@ -21,13 +22,16 @@ const MONTH_SPELLINGS = [
   `VIII august augustus augusti août agosto augusztus sierpień sierpnia srpen srpna rugpjūtis
    rugpjūčio август августа серпень серпня жнівень жніўня אוגוסט`,
   `IX september septembre settembre septiembre setembro septembrie szeptember septembris wrzesień
-   września září rugsėjis rugsėjo сентябрь сентября вересень вересня верасень верасня ספטמבר`,
+   września září rugsėjis rugsėjo сентябрь сентября вересень вересня верасень верасня ספטמבר
+   septbr`,
   `X october oktober octobre ottobre octubre outubro octombrie octobris październik października
-   říjen října spalis spalio октябрь октября жовтень жовтня кастрычнік кастрычніка אוקטובר`,
+   říjen října spalis spalio октябрь октября жовтень жовтня кастрычнік кастрычніка אוקטובר
+   oktbr octbr`,
   `XI november novembre noviembre novembro noiembrie novembris listopada listopadu lapkritis
-   lapkričio ноябрь ноября листопада лістапада נובמבר`,
+   lapkričio ноябрь ноября листопада лістапада נובמבר novbr`,
   `XII december dezember décembre dicembre diciembre dezembro decembrie decembris grudzień grudnia
-   prosinec prosince gruodis gruodžio декабрь декабря грудень грудня снежань снежня דצמבר`,
+   prosinec prosince gruodis gruodžio декабрь декабря грудень грудня снежань снежня דצמבר
+   dezbr decbr`,
 ];
 
 const MIN_ABBREVIATION_LENGTH = 3;

@@ -1,6 +1,7 @@
 import { getWeekday, toGregorianIsoDate } from '../dayNumbers.js';
 import { describeDay } from '../describeDay.js';
 import { countDaysInMonth, fromHebrewDate, toHebrewDate } from '../hebrewCalendar.js';
+import { findCorrection } from './findCorrection.js';
 import { listMatchingMonths } from './listDays.js';
 
 // A civil date further away than this is taken to belong to another event.
@@ -24,7 +25,17 @@ export function createCandidates(event, civilDates, words) {
     warnings.unshift({ code: 'WEEKDAY_MISMATCH', writtenWeekday: mention.weekday });
   }
   const isConfirmed = days.some((day) => isCarved(day, civilDates));
-  const civilDate = !isConfirmed && findNearestDate(civilDates, event.days[0]);
+  const mayBeMisread = !isConfirmed && eventType === 'death' && days.length === 1;
+  const correction = mayBeMisread && findCorrection(event.days[0], mention.weekday, civilDates);
+  if (correction) {
+    days.unshift({
+      ...describeDay(correction.civilDate.dayNumber),
+      hebrewDate: correction.hebrewDate,
+    });
+    warnings.push({ code: 'PART_MISREAD', part: correction.part });
+  }
+  const civilDate =
+    !isConfirmed && (correction?.civilDate ?? findNearestDate(civilDates, event.days[0]));
   if (civilDate) warnings.unshift({ code: 'CIVIL_DATE_DIFFERS', civilDate: civilDate.isoDate });
 
   return days.map((day) => ({ eventType, ...day, partialDates: [], warnings }));

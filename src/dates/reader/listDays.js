@@ -35,12 +35,14 @@ export function listMatchingMonths(year, month) {
 export function listDays(mention, year) {
   const days = listDaysInYear(mention, year);
   // The eve of the new year is dated by the year that it opens or by the one that it closes.
-  if (isEveOfNewYear(mention)) days.push(...listDaysInYear(mention, year + 1));
+  if (isEveOfNewYear(mention) || mention.year?.isOfNewYearEve) {
+    days.push(...listDaysInYear(mention, year + 1));
+  }
   if (!mention.year?.isCivil) return days;
   return days.filter((dayNumber) => toGregorianDate(dayNumber).year === mention.year.value);
 }
 
-function isEveOfNewYear({ day, festival }) {
+export function isEveOfNewYear({ day, festival }) {
   return !day && festival?.isEve && festival.month === 'Tishri' && festival.day === 1;
 }
 

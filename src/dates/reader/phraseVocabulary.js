@@ -11,7 +11,7 @@ export const PHRASES = [
   [
     { type: 'event', eventType: 'burial' },
     `נקבר, נקברה, נקברת, נקברו, נקב׳, נק׳, ויקבר, ותקבר, נטמן, נטמנה, נגנז, נגנזה, לקבורה, קבורתו,
-     קבורתה, קברו, קברה, אדמתו, אדמתה, buried, begraben`,
+     קבורתה, קברו, קברה, אדמתו, אדמתה, לאדמתו, לאדמתה, buried, begraben`,
   ],
   [
     { type: 'event', eventType: 'birth' },
@@ -31,7 +31,10 @@ export const PHRASES = [
   [{ type: 'prefix', flags: { isEnd: true } }, 'מוצאי, מוצא׳, מוצ׳'],
   [{ type: 'prefix', flags: { isGenitive: true } }, 'של'],
   [{ type: 'prefix', flags: { isLastDay: true } }, 'אחרון, אחרו׳, זאת'],
-  [{ type: 'prefix', flags: { isDayAfter: true } }, 'אסרו חג, איסרו חג, א״ח, אסר״ח, אסרו״ח'],
+  [
+    { type: 'prefix', flags: { isDayAfter: true } },
+    'אסרו חג, איסרו חג, אסרי חג, אס׳ חג, א״ח, אסר״ח, אסרו״ח',
+  ],
   [
     { type: 'prefix', flags: { isIntermediate: true } },
     'חול המועד, חול מועד, חוה״מ, חה״מ, ח״ה, ח״מ, חו״ה, חו״מ',

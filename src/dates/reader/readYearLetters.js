@@ -1,13 +1,14 @@
 import { isStandardNumeral, sortLettersByValue, sumLetters } from '../hebrewNumerals.js';
 
 const THOUSANDS = { ד: 4000, ה: 5000, דא: 4000, הא: 5000 };
-const DAUGHTER = 'בת';
+// Without marks, בת is "daughter" and ות starts a verb: ותשב is "and she returned", not 702.
+const ORDINARY_WORD = /^(?:בת$|ות)/;
 const FULL_YEAR = /^[דה]?ת[י-ת]./;
 const NON_NUMERAL_TYPES = new Set(['gap', 'era', 'closing', 'event', 'month']);
 // "In", "and", or the word שנת, which may share its last letter with the year: שנתרנ״ב.
 const YEAR_PREFIX = /^(?:[בו](?=[דה]?ת|[דה]?[שרק]?[י-צ][א-ט]?$)|[בל]?שנ(?=ת[שרק])|[בל]?שנת(?=ה?ת))/;
 // A last letter may be spelled by its name: תקנו״ן is 550.
-const LETTER_NAME = /(?<=^ת.*)(?:יוד|למד|ממ|נונ|סמכ|עינ|צדיק?|ויו|זינ|חית|טית)$/;
+const LETTER_NAME = /(?<=^ת.*)(?:יוד|למד|ממ|נונ|סמכ|עינ|צדיק?|אלפ|בית|גימל|דלת|ויו|זינ|חית|טית)$/;
 
 /**
  * Reads a year written as a numeral and returns `{ value, length }` or null. `isExpected` tells
@@ -28,7 +29,7 @@ export function readYearLetters(tokens, index, isExpected) {
 /** Reads a numeral that may be split by spaces or a line end, such as תר נ״ב or ת׳ ר׳ נ׳ ב׳. */
 function readNumeralSequence(tokens, index, isExpected) {
   const { type, word, followsYearWord } = tokens[index];
-  if (NON_NUMERAL_TYPES.has(type) || (word.key === DAUGHTER && !word.isMarked)) return null;
+  if (NON_NUMERAL_TYPES.has(type) || (ORDINARY_WORD.test(word.key) && !word.isMarked)) return null;
 
   let letters = word.key.replace(YEAR_PREFIX, '');
   let length = 1;

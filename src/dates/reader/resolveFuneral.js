@@ -1,5 +1,6 @@
 import { getWeekday } from '../dayNumbers.js';
 import { toHebrewDate } from '../hebrewCalendar.js';
+import { isEveOfNewYear } from './listDays.js';
 import { resolveMention } from './resolveMention.js';
 
 export const MAX_DAYS_UNTIL_BURIAL = 7;
@@ -29,8 +30,9 @@ function shareParts(mention, partner, direction) {
   const [earlier, later] = direction < 0 ? [mention, partner] : [partner, mention];
 
   const crossesNewYear = getMonth(earlier) === 'Elul' && getMonth(later) === 'Tishri';
-  if (!mention.year && partner.year && crossesNewYear) {
-    shared.year = { ...partner.year, offset: direction };
+  // The eve of the new year is in Elul, and `listDays` tries both of the years that may date it.
+  if (!mention.year && partner.year && crossesNewYear && !isEveOfNewYear(mention)) {
+    shared.year = { ...partner.year, offset: direction, isOfNewYearEve: isEveOfNewYear(partner) };
   }
   if (getMonth(mention)) return shared;
 
@@ -75,5 +77,6 @@ function findNearbyDay(mention, partner, nearbyDays, direction) {
     const distance = ((mention.weekday - partnerWeekday) * direction + 7) % 7;
     return distance <= MAX_COUNTED_DISTANCE ? nearbyDays[distance] : undefined;
   }
-  return mention.isNextDay || partner.isNextDay ? nearbyDays[1] : undefined;
+  const later = direction < 0 ? partner : mention;
+  return later.isNextDay ? nearbyDays[1] : undefined;
 }

@@ -1,5 +1,5 @@
 import { getWeekday } from '../dayNumbers.js';
-import { countDaysInMonth, toHebrewDate } from '../hebrewCalendar.js';
+import { countDaysInMonth } from '../hebrewCalendar.js';
 import { listDays, listMatchingMonths, listYears } from './listDays.js';
 
 // More possible days than this are reported as a month, not as alternatives.
@@ -41,8 +41,8 @@ function selectDays(mention, years) {
 }
 
 function selectDaysNearCivilDate(mention, civilDates) {
-  const days = civilDates.flatMap(({ dayNumber: civilDay }) =>
-    listDays(mention, toHebrewDate(civilDay).year).filter(
+  const days = civilDates.flatMap(({ dayNumber: civilDay, hebrewDate }) =>
+    listDays(mention, hebrewDate.year).filter(
       (dayNumber) => Math.abs(dayNumber - civilDay) <= MAX_CIVIL_DATE_DISTANCE,
     ),
   );

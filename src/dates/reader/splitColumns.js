@@ -1,8 +1,8 @@
-const COLUMN_SEPARATOR = /\/\/|\|\||‖/;
+const COLUMN_SEPARATOR = /\/\/|\\\\|\|\||‖/;
 const MAX_COLUMN_COUNT = 4;
 
 /**
- * A double stone may be transcribed across both columns, with // or || between them. Returns the
+ * A double stone may be transcribed across both columns, with //, \\ or || between them. Returns the
  * lines of each column; a line without a separator belongs to all of them.
  */
 export function splitColumns(lines) {

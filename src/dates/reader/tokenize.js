@@ -5,6 +5,9 @@ const DAY_PREFIX = /^ו?[בל]?$/;
 const ERA_KEYS = ['לפק', 'לפרט'];
 const NAME_MARKER_KEYS = ['ר', 'רב', 'רבי', 'מר', 'כמר', 'הרר', 'בנ', 'בת', 'בר', 'אשת'];
 const DAY_WORD = { type: 'prefix', flags: { followsDayWord: true } };
+const EVE_WORD = { type: 'prefix', flags: { isEve: true } };
+// The hundreds of a year, and the words that introduce an age.
+const PRECEDES_SEVENTY = /^(?:ה?ת?ת?[תקרש]|בנ|בת)$/;
 const UNITS_BEFORE_TENS = /^(ב?)([א-ט][יכ])$/;
 
 /**
@@ -40,11 +43,13 @@ function classifyWords(words, index) {
 
   if (isYearWithThousands(word)) return { token: { type: 'other' } };
   if (isAbbreviatedDayWord(words, index)) return { token: DAY_WORD };
+  if (isAbbreviatedEveWord(words, index)) return { token: EVE_WORD };
 
   const phrase = lookUpPhrase(words, index);
   if (isName(phrase, words[index - 1])) return { token: { type: 'other' } };
 
   const numeral = readNumeral(word);
+  if (isSixthOfMonth(words, index)) return numeral;
   // Many abbreviations are numerals too: ל״ח is 38 before it is "of the month", and ת״ב לפ״ק is 402.
   const isNumeralLikelier =
     numeral?.prefix === '' &&
@@ -70,10 +75,30 @@ function isYearWithThousands({ key, hasThousandsPrefix }) {
 /** י׳ before a weekday abbreviates יום; elsewhere it is 10. */
 function isAbbreviatedDayWord(words, index) {
   if (!/^[בל]?י$/.test(words[index].key) || !words[index + 1]) return false;
-  const precedesMonth = words[index + 2] && lookUpPhrase(words, index + 2)?.token.type === 'month';
+  const precedesMonth = getPhraseType(words, index + 2) === 'month';
   const isWeekdayLetter =
     /^[א-ו]$/.test(words[index + 1].key) && words[index].isMarked && !precedesMonth;
-  return isWeekdayLetter || lookUpPhrase(words, index + 1)?.token.type === 'weekday';
+  return isWeekdayLetter || getPhraseType(words, index + 1) === 'weekday';
+}
+
+/** ע׳ before a festival, a new moon or the Sabbath abbreviates ערב; elsewhere it is 70. */
+function isAbbreviatedEveWord(words, index) {
+  if (!/^ב?ע$/.test(words[index].key) || PRECEDES_SEVENTY.test(words[index - 1]?.key)) return false;
+  const skipsDayWord = ['יו', 'יומ'].includes(words[index + 1]?.key);
+  const nextType = getPhraseType(words, index + (skipsDayWord ? 2 : 1));
+  return ['festival', 'newMoon', 'weekday'].includes(nextType);
+}
+
+/** בו׳ before a month is "on the 6th", not בו, "in it". */
+function isSixthOfMonth(words, index) {
+  const { key, isMarked } = words[index];
+  if (key !== 'בו' || !isMarked || !words[index + 1]) return false;
+  const nextToken = lookUpPhrase(words, index + 1)?.token;
+  return nextToken?.type === 'month' || Boolean(nextToken?.flags?.followsMonthWord);
+}
+
+function getPhraseType(words, index) {
+  return words[index] && lookUpPhrase(words, index)?.token.type;
 }
 
 /** Masons break words at the end of a line without a hyphen. */

@@ -185,3 +185,32 @@ test.each([
 ])('no day is guessed for %s', (_, epitaph) => {
   expect(readFirstDate(epitaph)).toBeNull();
 });
+
+test.each([
+  ['the verb ותשב after the month', 'מתה כ״ג אייר / ותשב לעפרה כ״ה בו תרנ״ב', '1892-05-20'],
+  ['a burial "to his earth"', 'מת יום ו׳ ושב לאדמתו יום א׳ כ״ה אייר תרנ״ב', '1892-05-20'],
+  [
+    '"tomorrow" in a verse',
+    'אל תתהלל ביום מחר / איש תם וישר אהוב ונחמד לכל / יום ו׳ כ״ג אייר תרנ״ב',
+    '1892-05-20',
+  ],
+  ['the name of ב in the year', 'נפטר כ״ג אייר תרנבי״ת', '1892-05-20'],
+  ['בו׳ for the 6th', 'נפטר בו׳ באייר תרנ״ב', '1892-05-03'],
+  ['ע׳ for the eve of a festival', 'נפטר ע׳ יום כפור תרנ״ב', '1891-10-11'],
+  ['ע׳ for the eve of a new moon', 'נפטר ע׳ ר״ח סיון תרנ״ב', '1892-05-26'],
+  ['ע׳ ending a year before a weekday', 'נפטר כ״ז אדר שני ת׳ ר׳ ע׳ ש״ק', '1910-04-07'],
+  ['אס׳ חג', 'נפטר אס׳ חג של פסח תרנ״ב', '1892-04-20'],
+  ['backslashes between columns', 'נפטר כ״ג \\\\ נפטרה ג׳ / אייר תרנ״ב \\\\ אב תר״ס', '1892-05-20'],
+  [
+    'a burial on the eve that closes the year',
+    'נפטר יום ג׳ כ״ח אלול ונקבר ער״ה תרנ״ב',
+    '1892-09-20',
+  ],
+  [
+    'a burial on the eve that opens the year',
+    'נפטר יום ה׳ כ״ח אלול ונקבר ער״ה תרנ״ב',
+    '1891-10-01',
+  ],
+])('the death is read with %s', (_, epitaph, expectedDate) => {
+  expect(readFirstDate(epitaph)).toBe(expectedDate);
+});
