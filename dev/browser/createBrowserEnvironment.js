@@ -19,6 +19,7 @@ export async function createBrowserEnvironment(deviceServices) {
   const sqlite = createBrowserSqlite(deviceServices.sqlite);
   const imagePicker = createBrowserImagePicker({ files, createCacheUri });
   const location = createScriptedLocation();
+  let isClockFailing = false;
 
   const services = {
     ...deviceServices,
@@ -29,6 +30,12 @@ export async function createBrowserEnvironment(deviceServices) {
     location,
     documentPicker: createBrowserDocumentPicker({ files, createCacheUri }),
     sharing: { shareFile: async (path, mimeType) => files.download(path, mimeType) },
+    clock: {
+      now() {
+        if (isClockFailing) throw new Error('clock.now() is set to fail by failClock');
+        return deviceServices.clock.now();
+      },
+    },
     haptics: { playTap: () => {} },
     system: {
       ...deviceServices.system,
@@ -42,6 +49,9 @@ export async function createBrowserEnvironment(deviceServices) {
     denyCamera: imagePicker.denyCamera,
     fillDisk: (isFull = true) => (isFull ? files.fillDisk() : files.freeDisk()),
     failSaves: sqlite.failWrites,
+    failReads: sqlite.failReads,
+    stallDatabase: sqlite.stall,
+    failClock: (isFailing = true) => void (isClockFailing = isFailing),
     corruptDatabase: sqlite.corrupt,
     setFontScale: createTextScaler(),
     waitUntilPersisted: volume.waitUntilPersisted,

@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.lg,
     minHeight: touchTargets.primary,
+    paddingVertical: spacing.sm,
   },
   title: { flex: 1 },
 });

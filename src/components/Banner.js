@@ -1,11 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { TONES } from '../theme/themes.js';
-import { radii, spacing, touchTargets } from '../theme/tokens.js';
+import { radii, spacing, textVariants, touchTargets } from '../theme/tokens.js';
 import { useTheme } from '../theme/useTheme.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
+
+const MIN_BODY_WIDTH = 200;
 
 const DEFAULT_ICONS = {
   success: 'check-circle-outline',
@@ -20,13 +22,16 @@ const DEFAULT_ICONS = {
  */
 export function Banner({ tone = 'info', icon, title, message, actions = [], style }) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { text: toneColor, surface } = TONES[tone];
   const isAlert = tone === 'danger' || tone === 'warning';
-  useAnnouncement(isAlert ? (title ?? message) : null);
+  useAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : null);
   return (
     <View style={[styles.banner, { backgroundColor: colors[surface] }, style]}>
-      <View style={styles.body}>
-        <Icon name={icon ?? DEFAULT_ICONS[tone]} color={toneColor} />
+      <View style={[styles.body, { flexBasis: MIN_BODY_WIDTH * fontScale }]}>
+        <View style={[styles.icon, { height: textVariants.helper.lineHeight * fontScale }]}>
+          <Icon name={icon ?? DEFAULT_ICONS[tone]} size={20} color={toneColor} />
+        </View>
         <View style={styles.texts}>
           {Boolean(title) && (
             <AppText variant="label" weight="bold">
@@ -69,16 +74,18 @@ const styles = StyleSheet.create({
   body: {
     flexDirection: 'row',
     flexGrow: 1,
-    flexBasis: 200,
-    alignItems: 'center',
+    flexShrink: 1,
     gap: spacing.sm,
     paddingVertical: spacing.md,
     paddingRight: spacing.xs,
   },
+  icon: { justifyContent: 'center' },
   texts: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, justifyContent: 'flex-end' },
   action: {
     justifyContent: 'center',
+    minWidth: touchTargets.minimum,
+    maxWidth: '100%',
     minHeight: touchTargets.minimum,
     paddingHorizontal: spacing.sm,
   },

@@ -29,6 +29,7 @@ const useStyles = createStylesHook((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
+    minWidth: 40,
     minHeight: 40,
     paddingHorizontal: spacing.md + 2,
     borderWidth: 1,

@@ -30,10 +30,10 @@ export function Field({ label, error, helperText, style, children }) {
  * Lays its children out side by side, and stacks them when one would be narrower than
  * `minChildWidth` at the user's text size. `weights` sets their relative widths.
  */
-export function FieldRow({ minChildWidth = 120, weights = [], children }) {
+export function FieldRow({ minChildWidth = 120, weights = [], style, children }) {
   const { fontScale } = useWindowDimensions();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, style]}>
       {Children.toArray(children).map((child, index) => (
         <View
           key={child.key}

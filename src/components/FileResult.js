@@ -2,13 +2,14 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useAsyncAction } from '../hooks/useAsyncAction.js';
+import { useIsNarrow } from '../hooks/useIsNarrow.js';
 import { useLongTask } from '../hooks/useLongTask.js';
 import { useServices } from '../hooks/useServices.js';
 import { saveToDirectory } from '../storage/saveToDirectory.js';
 import { radii, spacing } from '../theme/tokens.js';
 import { createStylesHook } from '../theme/useTheme.js';
 import { AppText } from './AppText.js';
-import { Button } from './Button.js';
+import { ButtonRow } from './ButtonRow.js';
 import { DiscardGuard } from './DiscardGuard.js';
 import { ErrorBanner } from './ErrorBanner.js';
 import { Icon } from './Icon.js';
@@ -28,6 +29,7 @@ export const SAVE_ERROR_MESSAGES = {
  */
 export function FileResult({ file, details }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const { files, sharing } = useServices();
   const [savedMessage, setSavedMessage] = useState(null);
   const shareAction = useAsyncAction(() => sharing.shareFile(file.path, file.mimeType));
@@ -42,7 +44,7 @@ export function FileResult({ file, details }) {
     <View style={styles.container}>
       <View style={styles.card}>
         <View style={styles.summary}>
-          <Icon name="check-circle" size={24} color="success" />
+          {!isNarrow && <Icon name="check-circle" size={24} color="success" />}
           <View style={styles.texts}>
             <AppText variant="bodyStrong">{file.fileName}</AppText>
             <AppText variant="helper" color="textMuted">
@@ -58,20 +60,12 @@ export function FileResult({ file, details }) {
         {saveTask.isRunning ? (
           <TaskProgress title="Saving to folder…" task={saveTask} />
         ) : (
-          <View style={styles.buttons}>
-            <Button
-              title="Share"
-              icon="share-variant-outline"
-              onPress={shareAction.run}
-              style={styles.button}
-            />
-            <Button
-              title="Save to folder"
-              icon="folder-download-outline"
-              onPress={saveTask.run}
-              style={styles.button}
-            />
-          </View>
+          <ButtonRow
+            buttons={[
+              { title: 'Share', icon: 'share-variant-outline', onPress: shareAction.run },
+              { title: 'Save to folder', icon: 'folder-download-outline', onPress: saveTask.run },
+            ]}
+          />
         )}
       </View>
       <ErrorBanner error={shareAction.error} />
@@ -97,6 +91,4 @@ const useStyles = createStylesHook((colors) => ({
   },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   texts: { flex: 1 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -1,5 +1,6 @@
 import { Children, Fragment } from 'react';
 import { View } from 'react-native';
+import { useIsNarrow } from '../hooks/useIsNarrow.js';
 import { spacing, touchTargets } from '../theme/tokens.js';
 import { createStylesHook } from '../theme/useTheme.js';
 import { AppText } from './AppText.js';
@@ -9,7 +10,8 @@ import { Touchable } from './Touchable.js';
 
 /**
  * A row of a card: `icon`, `title` over `subtitle`, then `value` and `trailing`. With `onPress`
- * the whole row is a button, and `trailing` defaults to a chevron.
+ * the whole row is a button, and `trailing` defaults to a chevron. At a large text size the icon
+ * is left out and `value` goes below the title.
  */
 export function ListRow({
   icon,
@@ -21,9 +23,15 @@ export function ListRow({
   ...props
 }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
+  const valueText = value !== undefined && (
+    <AppText color="textMuted" numberOfLines={isNarrow ? 2 : 1} style={!isNarrow && styles.value}>
+      {value}
+    </AppText>
+  );
   const content = (
     <>
-      {icon && <Icon name={icon} size={24} color={iconColor} />}
+      {icon && !isNarrow && <Icon name={icon} size={24} color={iconColor} />}
       <View style={styles.texts}>
         <AppText weight={subtitle ? 'bold' : 'regular'}>{title}</AppText>
         {Boolean(subtitle) && (
@@ -31,12 +39,9 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
+        {isNarrow && valueText}
       </View>
-      {value !== undefined && (
-        <AppText color="textMuted" numberOfLines={1} style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      {!isNarrow && valueText}
       {trailing ?? (props.onPress && <Icon name="chevron-right" color="textMuted" />)}
     </>
   );

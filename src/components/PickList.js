@@ -124,7 +124,11 @@ export function PickListField({ label, options, value, onChange, helperText, chi
         style={[boxStyles.box, styles.box]}
       >
         <View style={styles.value}>
-          {children ?? <AppText numberOfLines={1}>{selectedOption?.label}</AppText>}
+          {children ?? (
+            <AppText numberOfLines={3} style={styles.valueText}>
+              {selectedOption?.label}
+            </AppText>
+          )}
         </View>
         <Icon name="chevron-down" />
       </PickList>
@@ -136,5 +140,6 @@ const styles = StyleSheet.create({
   // TalkBack skips a view whose opacity is 0.
   overlay: { position: 'absolute', width: '100%', height: '100%', opacity: 0.01 },
   box: { paddingHorizontal: spacing.md, gap: spacing.xs },
-  value: { flex: 1, flexDirection: 'row' },
+  value: { flex: 1, flexDirection: 'row', paddingVertical: spacing.sm },
+  valueText: { flexShrink: 1 },
 });

@@ -1,10 +1,11 @@
 import { HeaderHeightContext } from '@react-navigation/elements';
 import { useIsFocused } from '@react-navigation/native';
 import { useContext } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard.js';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible.js';
+import { useIsPhoneLandscape } from '../hooks/useIsPhoneLandscape.js';
 import { layout, spacing } from '../theme/tokens.js';
 import { createStylesHook } from '../theme/useTheme.js';
 import { PhotoFailureBanner } from './PhotoFailureBanner.js';
@@ -41,12 +42,28 @@ export function useBottomInset() {
   return useIsKeyboardVisible() ? 0 : bottom;
 }
 
-/** The bar that holds a screen's main action. Its children form a column. */
-export function BottomBar({ children }) {
+/**
+ * The bar that holds a screen's main action. Its children form a column below `notice`, a banner
+ * that scrolls, so that large text cannot push the buttons off the screen.
+ */
+export function BottomBar({ notice, children }) {
   const styles = useStyles();
+  const { height } = useWindowDimensions();
+  const padding = useIsPhoneLandscape() ? spacing.sm : spacing.md;
   return (
-    <View style={[styles.bar, { paddingBottom: useBottomInset() + spacing.md }]}>
-      <View style={styles.barContent}>{children}</View>
+    <View style={[styles.bar, { paddingTop: padding, paddingBottom: useBottomInset() + padding }]}>
+      <View style={styles.barContent}>
+        {Boolean(notice) && (
+          <ScrollView
+            persistentScrollbar
+            keyboardShouldPersistTaps="handled"
+            style={{ maxHeight: height / 3 }}
+          >
+            {notice}
+          </ScrollView>
+        )}
+        {children}
+      </View>
     </View>
   );
 }
@@ -55,7 +72,6 @@ const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
   bar: {
-    paddingTop: spacing.md,
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.surface,

@@ -1,15 +1,17 @@
 import { StyleSheet } from 'react-native';
+import { useIsNarrow } from '../hooks/useIsNarrow.js';
 import { spacing } from '../theme/tokens.js';
 import { Icon } from './Icon.js';
 import { IconButton } from './IconButton.js';
 import { TextField } from './TextField.js';
 
 export function SearchField({ label, value, onChangeText, ...fieldProps }) {
+  const isNarrow = useIsNarrow();
   return (
     <TextField
       label={label}
       isLabelHidden
-      placeholder={label}
+      placeholder={isNarrow ? 'Search' : label}
       value={value}
       onChangeText={onChangeText}
       autoCapitalize="none"

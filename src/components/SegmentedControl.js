@@ -26,6 +26,7 @@ export function SegmentedControl({ label, options, value, onChange, isDisabled, 
           >
             <AppText
               variant="label"
+              weight={isSelected ? 'bold' : 'medium'}
               color={isSelected ? 'text' : 'textMuted'}
               maxFontSizeMultiplier={1.5}
               style={styles.title}
@@ -50,9 +51,11 @@ const useStyles = createStylesHook((colors) => ({
     flex: 1,
     justifyContent: 'center',
     minHeight: touchTargets.minimum - 2 * TRACK_PADDING,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.xs - 1,
+    borderWidth: 1,
+    borderColor: 'transparent',
     borderRadius: radii.field,
   },
-  selected: { backgroundColor: colors.surfaceRaised, boxShadow: '0 1px 2px rgba(0, 0, 0, 0.2)' },
+  selected: { borderColor: colors.borderStrong, backgroundColor: colors.surfaceRaised },
   title: { textAlign: 'center' },
 }));

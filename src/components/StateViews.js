@@ -1,40 +1,23 @@
-import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
-import { radii, spacing } from '../theme/tokens.js';
-import { createStylesHook, useTheme } from '../theme/useTheme.js';
-import { AppText } from './AppText.js';
+import { spacing } from '../theme/tokens.js';
+import { useTheme } from '../theme/useTheme.js';
 import { Button } from './Button.js';
 import { getErrorMessage } from './getErrorMessage.js';
-import { Icon } from './Icon.js';
-import { StonesIllustration } from './StonesIllustration.js';
+import { StatusHeading } from './StatusHeading.js';
 
 /** Fills its parent. Without `icon` it shows the illustration. `action` is `{ title, onPress }`. */
-export function EmptyState({ icon, title, message, action }) {
-  const styles = useStyles();
+export function EmptyState({ action, ...headingProps }) {
   return (
     <ScrollView contentContainerStyle={styles.container} keyboardShouldPersistTaps="handled">
-      {icon ? (
-        <View style={styles.iconCircle}>
-          <Icon name={icon} size={40} color="accent" />
-        </View>
-      ) : (
-        <StonesIllustration />
-      )}
-      <AppText role="heading" variant="heading" style={[styles.text, styles.title]}>
-        {title}
-      </AppText>
-      {Boolean(message) && (
-        <AppText color="textMuted" style={styles.text}>
-          {message}
-        </AppText>
-      )}
-      {action && <Button {...action} style={styles.action} />}
+      <StatusHeading {...headingProps}>
+        {action && <Button {...action} style={styles.action} />}
+      </StatusHeading>
     </ScrollView>
   );
 }
 
 export function LoadingState({ label = 'Loading' }) {
-  const styles = useStyles();
   const { colors } = useTheme();
   return (
     <View style={styles.container}>
@@ -48,6 +31,7 @@ export function ErrorState({ title, error, onRetry }) {
   return (
     <EmptyState
       icon="alert-circle-outline"
+      tone="danger"
       title={title}
       message={getErrorMessage(error)}
       action={onRetry && { title: 'Try again', onPress: onRetry }}
@@ -63,20 +47,7 @@ export function QueryContent({ query, errorTitle, children }) {
   return children(query.data);
 }
 
-const useStyles = createStylesHook((colors) => ({
-  container: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    padding: spacing.xxl,
-  },
-  iconCircle: {
-    padding: spacing.xxl,
-    borderRadius: radii.pill,
-    backgroundColor: colors.selection,
-  },
-  title: { marginTop: spacing.sm },
-  text: { maxWidth: 360, textAlign: 'center' },
-  action: { marginTop: spacing.md, paddingHorizontal: spacing.xl },
-}));
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
+  action: { alignSelf: 'center', marginTop: spacing.sm, paddingHorizontal: spacing.lg },
+});

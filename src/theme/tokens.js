@@ -4,7 +4,12 @@ export const radii = { badge: 6, field: 8, button: 10, card: 12, sheet: 20, pill
 
 export const touchTargets = { minimum: 48, field: 52, primary: 56 };
 
-export const layout = { tabletMinWidth: 720, columnMaxWidth: 720, wideMaxWidth: 1200 };
+export const layout = {
+  narrowMaxWidth: 280,
+  tabletMinWidth: 720,
+  columnMaxWidth: 720,
+  wideMaxWidth: 1200,
+};
 
 export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.4;

@@ -63,6 +63,27 @@ export const scenarios = {
     await capture('delete');
   },
 
+  async busy({ page, dev, capture }) {
+    await openSettings({ page, dev });
+    await createBackup(page);
+    await dev.stallDatabase();
+    await click(page, 'Create backup now');
+    await page.getByText('Creating backup…').waitFor();
+    await capture('creating');
+    await click(page, 'Back');
+    await page.getByText('Stop the backup?').waitFor();
+    await capture('leave');
+    await click(page, 'Keep going');
+    await dev.stallDatabase(false);
+    await click(page, 'Restore from backup');
+    await chooseFile(page, 'data.json', buildDataFile());
+    await page.getByText('Restoring replaces all current data').waitFor();
+    await dev.stallDatabase();
+    await click(page, 'Replace all data');
+    await page.getByText('Restoring…').waitFor();
+    await capture('restoring');
+  },
+
   async reminder({ page, dev }) {
     await dev.loadSampleCatalog('small');
     await page.getByText(/not in a backup/).waitFor();
@@ -94,7 +115,7 @@ export const scenarios = {
     await click(page, 'Go to catalogs');
     await click(page, 'Settings and backup');
     await page.getByText('Kept for undo').waitFor();
-    await capture('undo');
+    await capture('undo', { height: 1500 });
     await click(page, 'Discard the kept data');
     await page.getByText(/nowhere else/).waitFor();
     await capture('discard');
@@ -113,6 +134,17 @@ export const scenarios = {
     await click(page, 'Recover catalogs');
     await page.getByText('Recovery complete').waitFor();
     await capture('report');
+  },
+
+  async unreadable({ page, dev, capture }) {
+    await page.getByText('No catalogs yet').waitFor();
+    await dev.failReads();
+    await dev.restartApp();
+    await page.getByText('Your catalogs could not be opened').waitFor();
+    await capture('failure');
+    await click(page, 'Still not opening?');
+    await page.getByText('Recover your catalogs').waitFor();
+    await capture('recover');
   },
 
   async 'open-failure'({ page, dev }) {

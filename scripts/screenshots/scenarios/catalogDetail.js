@@ -8,6 +8,17 @@ async function openCatalog(page) {
   await page.getByRole('button', { name: /^Monument 1, / }).waitFor();
 }
 
+/** Taps a marker of the plan's first condition. The path before it is the grid. */
+async function tapMarker(page) {
+  const markers = page.getByTestId('plan-drawing').locator('path').nth(1);
+  const position = await markers.evaluate((path) => {
+    const { x, y } = path.getPointAtLength(path.getTotalLength() / 2);
+    return { x, y };
+  });
+  await getPlan(page).click({ position });
+  await page.getByRole('button', { name: /^Monument \d+, / }).waitFor();
+}
+
 async function captureViews({ page, dev, capture }, size) {
   await dev.loadSampleCatalog(size);
   await openCatalog(page);
@@ -16,8 +27,8 @@ async function captureViews({ page, dev, capture }, size) {
   await showView(page, 'Plan');
   await getPlan(page).waitFor();
   await capture('plan');
+  await tapMarker(page);
   await press(page, 'Zoom in');
-  await getPlan(page).click();
   await capture('plan-selected');
   await showView(page, 'Summary');
   await page.getByText('Deaths by decade').waitFor();
@@ -85,6 +96,22 @@ export const scenarios = {
     await capture('unlocated');
   },
 
+  async loading({ page, dev }) {
+    await dev.loadSampleCatalog('small');
+    await page.getByText(/not in a backup/).waitFor();
+    await dev.stallDatabase();
+    await press(page, / monuments, /);
+    await page.getByLabel('Loading').waitFor();
+  },
+
+  async 'add-failure'({ page, dev }) {
+    await dev.loadSampleCatalog('small', { name: 'בית העלמין הישן' });
+    await openCatalog(page);
+    await dev.failSaves();
+    await press(page, 'Add monument');
+    await page.getByText(/^Not enough space/).waitFor();
+  },
+
   async error({ page, dev }) {
     await dev.loadSampleCatalog('small');
     await dev.executeSql('ALTER TABLE monumentSummaries RENAME COLUMN personName TO missing');
@@ -98,7 +125,7 @@ export const scenarios = {
     await dev.setLocationMode('noFix');
     await openCatalog(page);
     await showView(page, 'Plan');
-    await press(page, 'Show my position');
+    await press(page, 'Show my location');
     await capture('fitted');
     await press(page, 'Dismiss');
     await press(page, /far from the others/);

@@ -33,6 +33,17 @@ export const scenarios = {
     await page.getByRole('button', { name: 'Cancel' }).waitFor();
   },
 
+  async error({ page, dev }) {
+    await openExport({ page, dev }, 'small');
+    await page.getByRole('button', { name: 'Back', exact: true }).click();
+    await page.getByRole('button', { name: /^Monument 1, / }).waitFor();
+    await dev.stallDatabase();
+    await page.getByRole('button', { name: 'Export to Excel' }).click();
+    await dev.failReads();
+    await dev.stallDatabase(false);
+    await page.getByRole('button', { name: 'Try again' }).last().waitFor();
+  },
+
   async omissions({ page, dev, capture }) {
     await openExport({ page, dev }, 'large', { monumentCount: 120 });
     await createFile(page, /^Map points/);

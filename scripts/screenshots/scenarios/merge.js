@@ -113,7 +113,10 @@ export const scenarios = {
     await capture('differences', { height: 1500 });
     await getButton(page, 'Keep mine for the rest').click();
     await capture('chosen');
+    await dev.stallDatabase();
     await getButton(page, 'Import').click();
+    await capture('busy');
+    await dev.stallDatabase(false);
     await page.getByText('Import complete').waitFor();
     await capture('result');
   },

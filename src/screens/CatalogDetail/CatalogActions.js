@@ -1,50 +1,67 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button.js';
+import { ButtonRow } from '../../components/ButtonRow.js';
 import { ErrorBanner } from '../../components/ErrorBanner.js';
+import { IconButton } from '../../components/IconButton.js';
 import { BottomBar } from '../../components/Screen.js';
 import { useAddMonument } from '../../hooks/useAddMonument.js';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible.js';
 import { ROUTES } from '../../navigation/routes.js';
 import { spacing } from '../../theme/tokens.js';
+import { useCatalogLayout } from './useCatalogLayout.js';
 
-// In a narrower window the two titles fit side by side only without their icons.
-const MIN_ICON_WIDTH = 380;
+// The widths, at the default text size, that one row needs for both titles, and for their icons too.
+const MIN_TITLES_WIDTH = 310;
+const MIN_ICONS_WIDTH = 380;
 
 export function CatalogActions({ catalogId }) {
   const navigation = useNavigation();
   const addMonument = useAddMonument();
-  const { width, fontScale } = useWindowDimensions();
-  const hasIcons = width / fontScale >= MIN_ICON_WIDTH;
+  const { fontScale } = useWindowDimensions();
+  const scaledWidth = useCatalogLayout().controlsWidth / fontScale;
   // Above the keyboard, the search results need this room.
   if (useIsKeyboardVisible()) return null;
 
+  const hasIcons = scaledWidth >= MIN_ICONS_WIDTH;
+  const exportButton = {
+    title: 'Export to Excel',
+    icon: hasIcons ? 'tray-arrow-up' : undefined,
+    onPress: () => navigation.navigate(ROUTES.export, { catalogId }),
+  };
+  const addButton = {
+    title: 'Add monument',
+    icon: hasIcons ? 'plus' : undefined,
+    variant: 'primary',
+    onPress: () => addMonument.run(catalogId),
+  };
+  const notice = addMonument.error && (
+    <ErrorBanner
+      error={addMonument.error}
+      actions={[{ title: 'Dismiss', onPress: addMonument.clearError }]}
+    />
+  );
+
   return (
-    <BottomBar>
-      <ErrorBanner
-        error={addMonument.error}
-        actions={[{ title: 'Dismiss', onPress: addMonument.clearError }]}
-      />
-      <View style={styles.buttons}>
-        <Button
-          title="Export to Excel"
-          icon={hasIcons ? 'tray-arrow-up' : undefined}
-          onPress={() => navigation.navigate(ROUTES.export, { catalogId })}
-          style={styles.button}
-        />
-        <Button
-          title="Add monument"
-          icon={hasIcons ? 'plus' : undefined}
-          variant="primary"
-          onPress={() => addMonument.run(catalogId)}
-          style={styles.button}
-        />
-      </View>
+    <BottomBar notice={notice}>
+      {scaledWidth >= MIN_TITLES_WIDTH ? (
+        <ButtonRow buttons={[exportButton, addButton]} />
+      ) : (
+        <View style={styles.row}>
+          <IconButton
+            icon="tray-arrow-up"
+            label={exportButton.title}
+            isOutlined
+            onPress={exportButton.onPress}
+          />
+          <Button {...addButton} style={styles.fill} />
+        </View>
+      )}
     </BottomBar>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  fill: { flex: 1 },
 });

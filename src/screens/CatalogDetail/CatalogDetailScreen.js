@@ -1,10 +1,10 @@
 import { useCallback, useState } from 'react';
-import { Screen } from '../../components/Screen.js';
 import { EmptyState, ErrorState, LoadingState } from '../../components/StateViews.js';
 import { useWarmLocation } from '../../hooks/useWarmLocation.js';
 import { ROUTES } from '../../navigation/routes.js';
 import { EMPTY_FILTER, isFilterActive } from '../../search/monumentFilter.js';
 import { CatalogActions } from './CatalogActions.js';
+import { CatalogFrame } from './CatalogFrame.js';
 import { CatalogHeader } from './CatalogHeader.js';
 import { CatalogToolbar } from './CatalogToolbar.js';
 import { ListView } from './list/ListView.js';
@@ -67,22 +67,25 @@ export function CatalogDetailScreen({ navigation, route }) {
     return <SummaryView catalog={catalog} counts={totalCounts} onShowList={showList} />;
   }
 
+  const toolbar = (
+    <CatalogToolbar
+      view={view}
+      filter={filter}
+      counts={filterCounts}
+      hasFilters={view !== 'summary' && !isEmpty}
+      onChangeView={setView}
+      onChangeFilter={setFilter}
+    />
+  );
+
   return (
-    <Screen footer={<CatalogActions catalogId={catalogId} />}>
+    <CatalogFrame toolbar={toolbar} actions={<CatalogActions catalogId={catalogId} />}>
       <CatalogHeader
         catalogId={catalogId}
         name={catalog?.name ?? ''}
         monumentCount={totalCounts?.all}
       />
-      <CatalogToolbar
-        view={view}
-        filter={filter}
-        counts={filterCounts}
-        hasFilters={view !== 'summary' && !isEmpty}
-        onChangeView={setView}
-        onChangeFilter={setFilter}
-      />
       {renderView()}
-    </Screen>
+    </CatalogFrame>
   );
 }

@@ -22,6 +22,7 @@ export function CatalogHeader({ catalogId, name, monumentCount }) {
         label="Catalog options"
         title={name}
         actions={[
+          { title: 'Export to Excel', icon: 'tray-arrow-up', onPress: openRoute(ROUTES.export) },
           { title: 'Send catalog', icon: 'send-outline', onPress: openRoute(ROUTES.sendCatalog) },
           {
             title: 'Import into this catalog',

@@ -2,31 +2,31 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { SearchField } from '../../components/SearchField.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
-import { useIsTablet } from '../../hooks/useIsTablet.js';
 import { toOptions } from '../../models/enums.js';
 import { MAX_SEARCH_LENGTH, parseSearchQuery } from '../../search/parseSearchQuery.js';
 import { spacing } from '../../theme/tokens.js';
 import { FilterChips } from './FilterChips.js';
+import { useCatalogLayout } from './useCatalogLayout.js';
 
 const VIEW_OPTIONS = toOptions({ list: 'List', plan: 'Plan', summary: 'Summary' });
 
 export function CatalogToolbar({ view, filter, counts, hasFilters, onChangeView, onChangeFilter }) {
-  const isTablet = useIsTablet();
-  const hasSearchField = hasFilters && (view === 'list' || isTablet);
+  const { isWide, hasSidebar } = useCatalogLayout();
+  const hasSearchField = hasFilters && (view === 'list' || isWide || hasSidebar);
   const isOnlyPunctuation = filter.searchText.trim() !== '' && !parseSearchQuery(filter.searchText);
 
   return (
     <View style={styles.toolbar}>
-      <View style={[styles.controls, isTablet && styles.tabletControls]}>
+      <View style={[styles.controls, isWide && styles.tabletControls]}>
         <SegmentedControl
           label="View"
           options={VIEW_OPTIONS}
           value={view}
           onChange={onChangeView}
-          style={isTablet && styles.tabletSwitch}
+          style={isWide && styles.tabletSwitch}
         />
         {hasSearchField && (
-          <View style={isTablet && styles.tabletSearch}>
+          <View style={isWide && styles.tabletSearch}>
             <SearchField
               label="Search names and epitaphs"
               value={filter.searchText}

@@ -6,10 +6,11 @@ import { Icon } from '../../components/Icon.js';
 import { PhotoThumbnail } from '../../components/PhotoThumbnail.js';
 import { Touchable } from '../../components/Touchable.js';
 import { formatPartialDate } from '../../dates/formatPartialDate.js';
-import { useIsTablet } from '../../hooks/useIsTablet.js';
+import { useIsNarrow } from '../../hooks/useIsNarrow.js';
 import { getConditionLabel } from '../../models/enums.js';
 import { spacing } from '../../theme/tokens.js';
 import { MatchExcerpt, useMatchExcerpt } from './MatchExcerpt.js';
+import { useCatalogLayout } from './useCatalogLayout.js';
 
 const THUMBNAIL_SIZE = 56;
 const DIGIT_WIDTH = 10.5;
@@ -27,17 +28,20 @@ function formatDetails({ deathDate, personCount, plotRef }, deathPrefix) {
 
 /**
  * A row of `listMonumentRows`, with the match of the search `query`, if any. `relativePosition`
- * replaces the details and the badge. `digitCount` aligns the numbers of neighbouring rows.
+ * replaces the details, and `hasChevron` the badge. `digitCount` aligns the numbers of
+ * neighbouring rows.
  */
 export const MonumentRow = memo(function MonumentRow({
   monument,
   query = null,
   relativePosition,
+  hasChevron = false,
   digitCount = 2,
   onPress,
 }) {
-  const { width, fontScale } = useWindowDimensions();
-  const columnWidth = useIsTablet() ? width / 2 : width;
+  const { fontScale } = useWindowDimensions();
+  const { columnWidth } = useCatalogLayout();
+  const isNarrow = useIsNarrow();
   const excerpt = useMatchExcerpt(monument, query);
   const { number, personName, condition } = monument;
   const name = personName || 'No name yet';
@@ -50,7 +54,7 @@ export const MonumentRow = memo(function MonumentRow({
     excerpt && `${excerpt.source}: ${excerpt.before}${excerpt.match}${excerpt.after}`,
   ];
   const numberWidth = digitCount * DIGIT_WIDTH * Math.min(fontScale, MAX_NUMBER_FONT_SCALE);
-  const hasBadge = !relativePosition;
+  const hasBadge = !hasChevron;
   const isBadgeInline = (columnWidth - numberWidth) / fontScale >= MIN_INLINE_BADGE_WIDTH;
 
   return (
@@ -60,16 +64,22 @@ export const MonumentRow = memo(function MonumentRow({
       style={styles.row}
     >
       <View style={styles.main}>
-        <AppText
-          variant="bodyStrong"
-          maxFontSizeMultiplier={MAX_NUMBER_FONT_SCALE}
-          style={[styles.number, { minWidth: numberWidth }]}
-        >
-          {number}
-        </AppText>
-        <PhotoThumbnail fileName={monument.mainPhotoFileName} size={THUMBNAIL_SIZE} />
+        <View style={isNarrow ? styles.stackedIdentity : styles.main}>
+          <AppText
+            variant="bodyStrong"
+            maxFontSizeMultiplier={MAX_NUMBER_FONT_SCALE}
+            style={[styles.number, { minWidth: numberWidth }]}
+          >
+            {number}
+          </AppText>
+          <PhotoThumbnail fileName={monument.mainPhotoFileName} size={THUMBNAIL_SIZE} />
+        </View>
         <View style={styles.texts}>
-          <AppText variant="bodyStrong" color={personName ? 'text' : 'textMuted'} numberOfLines={2}>
+          <AppText
+            variant="bodyStrong"
+            color={personName ? 'text' : 'textMuted'}
+            numberOfLines={isNarrow ? 3 : 2}
+          >
             {name}
           </AppText>
           {details !== '' && (
@@ -82,7 +92,7 @@ export const MonumentRow = memo(function MonumentRow({
           )}
         </View>
         {hasBadge && isBadgeInline && <ConditionBadge condition={condition} />}
-        {!hasBadge && <Icon name="chevron-right" color="textMuted" />}
+        {hasChevron && <Icon name="chevron-right" color="textMuted" />}
       </View>
       {excerpt && <MatchExcerpt excerpt={excerpt} />}
     </Touchable>
@@ -92,6 +102,7 @@ export const MonumentRow = memo(function MonumentRow({
 const styles = StyleSheet.create({
   row: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: spacing.sm + 2 },
   main: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm + 2 },
+  stackedIdentity: { alignSelf: 'flex-start', alignItems: 'center', gap: spacing.xs },
   number: { textAlign: 'center' },
   texts: { flex: 1 },
   stackedBadge: { alignSelf: 'flex-start', marginTop: spacing.xs },

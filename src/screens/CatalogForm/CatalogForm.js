@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { DiscardGuard } from '../../components/DiscardGuard.js';
 import { ErrorBanner } from '../../components/ErrorBanner.js';
-import { Field } from '../../components/Field.js';
+import { Field, FieldRow } from '../../components/Field.js';
 import { FormScrollView } from '../../components/FormScrollView.js';
 import { BottomBar, Screen } from '../../components/Screen.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
@@ -29,12 +29,15 @@ export function CatalogForm({ catalog }) {
   const [fields, setFields] = useState(initialFields);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [savedId, setSavedId] = useState(null);
+  const nameRef = useRef(null);
   const parsedName = parseCatalogName(fields.name);
   const hasChanges = Object.keys(fields).some((key) => fields[key] !== initialFields[key]);
   const createSetter = (key) => (value) => setFields((current) => ({ ...current, [key]: value }));
 
   const save = useAsyncAction(async () => {
     setHasSubmitted(true);
+    // Focus scrolls the field and its error into view.
+    if (parsedName.error) nameRef.current.focus();
     if (parsedName.error || savedId !== null) return;
     const changes = { ...fields, name: parsedName.value, locationText: fields.locationText.trim() };
     if (catalog) await dispatch(updateCatalog(catalog.id, changes));
@@ -49,30 +52,32 @@ export function CatalogForm({ catalog }) {
   return (
     <Screen
       footer={
-        <BottomBar>
-          <ErrorBanner error={save.error} />
+        <BottomBar notice={save.error && <ErrorBanner error={save.error} />}>
           <Button title="Save" variant="primary" isBusy={save.isRunning} onPress={save.run} />
         </BottomBar>
       }
     >
       <FormScrollView>
         <Card>
-          <TextField
-            label="Name"
-            value={fields.name}
-            error={hasSubmitted ? parsedName.error : undefined}
-            onChangeText={createSetter('name')}
-            placeholder="Name of the cemetery"
-            autoCapitalize="words"
-            autoFocus={!catalog}
-          />
-          <TextField
-            label="Cemetery location"
-            value={fields.locationText}
-            onChangeText={createSetter('locationText')}
-            placeholder="Town, country"
-            autoCapitalize="words"
-          />
+          <FieldRow minChildWidth={260}>
+            <TextField
+              ref={nameRef}
+              label="Name"
+              value={fields.name}
+              error={hasSubmitted ? parsedName.error : undefined}
+              onChangeText={createSetter('name')}
+              placeholder="Cemetery name"
+              autoCapitalize="words"
+              autoFocus={!catalog}
+            />
+            <TextField
+              label="Cemetery location"
+              value={fields.locationText}
+              onChangeText={createSetter('locationText')}
+              placeholder="Town, country"
+              autoCapitalize="words"
+            />
+          </FieldRow>
           <Field label="Default script" helperText="New epitaphs start in this script.">
             <SegmentedControl
               label="Default script"

@@ -5,6 +5,7 @@ import { IconButton } from '../../components/IconButton.js';
 import { PhotoThumbnail } from '../../components/PhotoThumbnail.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
 import { Touchable } from '../../components/Touchable.js';
+import { useIsNarrow } from '../../hooks/useIsNarrow.js';
 import { useServices } from '../../hooks/useServices.js';
 import { formatCount, formatPercent } from '../../models/formatQuantities.js';
 import { formatRelativeTime } from '../../models/formatTimestamps.js';
@@ -14,6 +15,7 @@ const COVER_SIZE = 72;
 
 export function CatalogCard({ catalog, onOpen, onOpenMenu }) {
   const { clock } = useServices();
+  const isNarrow = useIsNarrow();
   const { name, locationText, monumentCount, transcribedCount } = catalog;
   const countText = formatCount(monumentCount, 'monument');
   const editedText = `Edited ${formatRelativeTime(catalog.updatedAt, clock.now())}`;
@@ -28,18 +30,18 @@ export function CatalogCard({ catalog, onOpen, onOpenMenu }) {
         onLongPress={onOpenMenu}
         style={styles.content}
       >
-        <View style={styles.header}>
+        <View style={isNarrow ? styles.stackedHeader : styles.header}>
           <PhotoThumbnail
             fileName={catalog.coverPhotoFileName}
             size={COVER_SIZE}
             emptyIcon="image-outline"
           />
-          <View style={styles.texts}>
-            <AppText variant="cardTitle" numberOfLines={2}>
+          <View style={!isNarrow && styles.texts}>
+            <AppText variant="cardTitle" numberOfLines={isNarrow ? 5 : 3}>
               {name}
             </AppText>
             {locationText !== '' && (
-              <AppText variant="helper" color="textMuted" numberOfLines={1}>
+              <AppText variant="helper" color="textMuted" numberOfLines={2}>
                 {locationText}
               </AppText>
             )}
@@ -80,6 +82,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingRight: spacing.xxl,
   },
+  stackedHeader: { gap: spacing.sm },
   texts: { flex: 1 },
   progress: { gap: spacing.sm },
   counts: {

@@ -1,11 +1,8 @@
-import { useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner.js';
 import { ErrorBanner } from '../../components/ErrorBanner.js';
 import { FileResult } from '../../components/FileResult.js';
-import { useRevealInput } from '../../components/FormScrollView.js';
+import { RevealedView } from '../../components/RevealedView.js';
 import { formatByteSize } from '../../models/formatQuantities.js';
-import { spacing } from '../../theme/tokens.js';
 import { FORMAT_OPTIONS } from './formatOptions.js';
 
 const ERROR_MESSAGES = {
@@ -34,14 +31,10 @@ function FinishedFile({ file }) {
 
 /** Shows the finished `file`, the `error` or both, and scrolls them into view. */
 export function ExportOutcome({ file, error }) {
-  const viewRef = useRef(null);
-  const revealView = useRevealInput();
   return (
-    <View ref={viewRef} onLayout={() => revealView(viewRef)} style={styles.outcome}>
+    <RevealedView>
       {file && <FinishedFile key={file.path} file={file} />}
       <ErrorBanner error={error} messages={ERROR_MESSAGES} />
-    </View>
+    </RevealedView>
   );
 }
-
-const styles = StyleSheet.create({ outcome: { gap: spacing.md } });

@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
+import { CardColumns } from '../../components/CardColumns.js';
 import { FormScrollView } from '../../components/FormScrollView.js';
 import { LockableView } from '../../components/LockableView.js';
 import { BottomBar, Screen } from '../../components/Screen.js';
@@ -35,8 +36,7 @@ export function ExportScreen({ route }) {
   const notice = query.data && FORMAT_OPTIONS[options.format].getNotice(query.data.counts);
 
   const footer = query.data && (
-    <BottomBar>
-      {notice && <Banner message={notice.message} />}
+    <BottomBar notice={notice && <Banner message={notice.message} />}>
       {task.isRunning ? (
         <TaskProgress title="Creating the file…" task={task} />
       ) : (
@@ -57,17 +57,19 @@ export function ExportScreen({ route }) {
         {({ catalogs, counts }) => (
           <LockableView isLocked={task.isRunning}>
             <FormScrollView>
-              <OptionsCard
-                catalogs={catalogs}
-                counts={counts}
-                options={options}
-                onChange={changeOptions}
-              />
-              <FormatList
-                value={options.format}
-                counts={counts}
-                onChange={(format) => changeOptions({ format })}
-              />
+              <CardColumns>
+                <OptionsCard
+                  catalogs={catalogs}
+                  counts={counts}
+                  options={options}
+                  onChange={changeOptions}
+                />
+                <FormatList
+                  value={options.format}
+                  counts={counts}
+                  onChange={(format) => changeOptions({ format })}
+                />
+              </CardColumns>
               {(file || error) && <ExportOutcome file={file} error={error} />}
             </FormScrollView>
           </LockableView>

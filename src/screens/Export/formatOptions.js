@@ -21,7 +21,7 @@ const NO_MONUMENTS_NOTICE = {
 };
 
 const NO_POSITIONS_NOTICE = {
-  message: 'No monument has a position yet, so there are no points to export.',
+  message: 'No monument has a location yet, so there are no points to export.',
   isBlocking: true,
 };
 
@@ -66,7 +66,7 @@ export const FORMAT_OPTIONS = {
     formatContent: (file) => formatCount(file.pointCount, 'point'),
     getWarning: ({ unlocatedNumbers: numbers }) =>
       numbers.length > 0 && {
-        title: `${formatCount(numbers.length, 'monument has', 'monuments have')} no position`,
+        title: `${formatCount(numbers.length, 'monument has', 'monuments have')} no location`,
         message: `Left out of the map: No. ${formatList(numbers)}.`,
       },
   },

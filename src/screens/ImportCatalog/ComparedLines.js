@@ -1,4 +1,4 @@
-import { Text, View } from 'react-native';
+import { Text, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { LINE_ROW_STYLES, LINE_TEXT_STYLES } from '../../components/LineNumber.js';
 import { addDirectionMark, getLineDirection, getScriptDirection } from '../../epitaph/direction.js';
@@ -7,6 +7,7 @@ import { createStylesHook } from '../../theme/useTheme.js';
 
 function ComparedLine({ line, lineNumber, script }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const direction = getLineDirection(line.text, script);
   return (
     <View
@@ -20,7 +21,7 @@ function ComparedLine({ line, lineNumber, script }) {
       <AppText
         variant="caption"
         color={line.isDifferent ? 'info' : 'textMuted'}
-        style={styles.number}
+        style={[styles.number, { minWidth: spacing.lg * fontScale }]}
       >
         {line.isDifferent ? `≠${lineNumber}` : lineNumber}
       </AppText>
@@ -59,7 +60,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.badge,
   },
-  number: { minWidth: spacing.lg, textAlign: 'center' },
+  number: { textAlign: 'center' },
   differingLine: { backgroundColor: colors.infoSurface },
   // Smaller than in the editor, so that two readings fit side by side on a phone.
   text: { fontSize: 17, lineHeight: 28 },

@@ -15,8 +15,7 @@ function ListHeader({ choices }) {
   return (
     <View style={[styles.column, styles.header]}>
       <AppText color="textMuted">
-        Both sides have a value here. Tap the one to keep. “Mine” is on this device, “Theirs” is in
-        the file.
+        Tap the value to keep. “Mine” is on this device, and “Theirs” is in the file.
       </AppText>
       <FieldRow>
         <Button

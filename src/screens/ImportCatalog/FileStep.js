@@ -60,9 +60,11 @@ function StoredBackups({ task }) {
 export function FileStep({ task }) {
   const copyToCache = task.error?.code === 'NEEDS_COPY';
   const pickTitle = copyToCache ? 'Choose the file again' : 'Choose a file';
+  const notice = task.error && (
+    <ErrorBanner error={task.error} title="Nothing was imported" messages={IMPORT_MESSAGES} />
+  );
   const footer = (
-    <BottomBar>
-      <ErrorBanner error={task.error} title="Nothing was imported" messages={IMPORT_MESSAGES} />
+    <BottomBar notice={notice}>
       {task.isRunning ? (
         <TaskProgress title="Checking the file…" task={task} />
       ) : (
@@ -82,7 +84,6 @@ export function FileStep({ task }) {
       <FormScrollView>
         <StatusHeading
           icon="call-merge"
-          tone="accent"
           title="Combine your team’s work"
           message="Choose a file made with “Send catalog”, or a full backup. You get a preview first."
         />

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { formatPhotoSubject } from '../../backup/describeBackups.js';
 import { listKeptStateFiles } from '../../backup/keptStates.js';
 import { Banner } from '../../components/Banner.js';
-import { Button } from '../../components/Button.js';
+import { ButtonRow } from '../../components/ButtonRow.js';
 import { FormScrollView } from '../../components/FormScrollView.js';
 import { PhotoProblemBanner } from '../../components/PhotoProblemBanner.js';
 import { BottomBar, Screen } from '../../components/Screen.js';
@@ -25,7 +25,7 @@ function listRows({ newCount, updatedCount, photoCount, renumberings }) {
     {
       icon: 'playlist-plus',
       title: 'Monuments updated',
-      subtitle: 'Details added, or theirs taken',
+      subtitle: 'Details added or replaced from the file',
       count: updatedCount,
     },
     {
@@ -49,19 +49,20 @@ export function ResultStep({ report }) {
 
   const footer = (
     <BottomBar>
-      <Button
-        title="Open catalog"
-        variant="primary"
-        onPress={() => navigation.popTo(ROUTES.catalogDetail, { catalogId: catalog.id })}
+      <ButtonRow
+        buttons={[
+          hasChanges && {
+            title: 'Undo import',
+            isDisabled: keptState === undefined,
+            onPress: () => navigation.replace(ROUTES.restore, { file: keptState }),
+          },
+          {
+            title: 'Open catalog',
+            variant: 'primary',
+            onPress: () => navigation.popTo(ROUTES.catalogDetail, { catalogId: catalog.id }),
+          },
+        ]}
       />
-      {hasChanges && (
-        <Button
-          title="Undo import"
-          icon="undo-variant"
-          isDisabled={keptState === undefined}
-          onPress={() => navigation.replace(ROUTES.restore, { file: keptState })}
-        />
-      )}
     </BottomBar>
   );
 

@@ -1,22 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { ErrorBanner } from '../../components/ErrorBanner.js';
+import { FieldRow } from '../../components/Field.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
 import { BottomBar } from '../../components/Screen.js';
 import { TaskProgress } from '../../components/TaskProgress.js';
 import { formatCount, formatInteger } from '../../models/formatQuantities.js';
+import { spacing } from '../../theme/tokens.js';
 import { IMPORT_MESSAGES } from './importMessages.js';
 
 function ChoiceProgress({ choices }) {
   const totalCount = choices.chosenCount + choices.remainingCount;
   return (
-    <>
+    <View style={styles.progress}>
       <AppText variant="label" aria-live="polite">
         {`${formatInteger(choices.chosenCount)} of ${formatInteger(totalCount)} chosen`}
       </AppText>
       <ProgressBar fraction={choices.chosenCount / totalCount} label="Differences chosen" />
-    </>
+    </View>
   );
 }
 
@@ -30,7 +33,7 @@ function NextStepButton({ plan, choices, isChoosing, onImport, onReview, onShowR
     return <Button title={title} variant="primary" onPress={onReview} />;
   }
   if (choices.remainingCount > 0) {
-    return <Button title="Next to choose" icon="arrow-down" onPress={onShowRemaining} />;
+    return <Button title="Next to choose" onPress={onShowRemaining} />;
   }
   return <Button title="Import" icon="tray-arrow-down" variant="primary" onPress={onImport} />;
 }
@@ -44,11 +47,18 @@ export function ReviewFooter({ importTask, ...stepProps }) {
       </BottomBar>
     );
   }
+  const { error } = importTask;
   return (
-    <BottomBar>
-      <ErrorBanner error={importTask.error} messages={IMPORT_MESSAGES} />
-      {stepProps.isChoosing && <ChoiceProgress choices={stepProps.choices} />}
-      <NextStepButton {...stepProps} onImport={importTask.run} />
+    <BottomBar notice={error && <ErrorBanner error={error} messages={IMPORT_MESSAGES} />}>
+      <FieldRow style={styles.row}>
+        {stepProps.isChoosing && <ChoiceProgress choices={stepProps.choices} />}
+        <NextStepButton {...stepProps} onImport={importTask.run} />
+      </FieldRow>
     </BottomBar>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'center', columnGap: spacing.lg },
+  progress: { gap: spacing.sm },
+});

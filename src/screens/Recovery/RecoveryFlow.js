@@ -52,7 +52,6 @@ export function RecoveryFlow({ isCorrupt, unsavedRecords, onRestart }) {
     if (!hasSource && !searchTask.error) return null;
     return (
       <>
-        <ErrorBanner error={searchTask.error ?? recoveryTask.error} messages={REFUSAL_MESSAGES} />
         {hasSource ? (
           <Button
             title={source ? 'Recover catalogs' : 'Recover photos'}
@@ -67,8 +66,12 @@ export function RecoveryFlow({ isCorrupt, unsavedRecords, onRestart }) {
     );
   }
 
+  const error = searchTask.error ?? recoveryTask.error;
   return (
-    <RecoveryFrame actions={renderActions()}>
+    <RecoveryFrame
+      notice={error && <ErrorBanner error={error} messages={REFUSAL_MESSAGES} />}
+      actions={renderActions()}
+    >
       <StatusHeading
         icon="wrench-outline"
         tone="warning"

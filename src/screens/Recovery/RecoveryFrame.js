@@ -4,13 +4,13 @@ import { FormScrollView } from '../../components/FormScrollView.js';
 import { BottomBar } from '../../components/Screen.js';
 
 /** The counterpart of `Screen` outside the navigator and the store. */
-export function RecoveryFrame({ actions, children }) {
+export function RecoveryFrame({ notice, actions, children }) {
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
       <View style={styles.fill}>
         <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
       </View>
-      {actions && <BottomBar>{actions}</BottomBar>}
+      {actions && <BottomBar notice={notice}>{actions}</BottomBar>}
     </SafeAreaView>
   );
 }

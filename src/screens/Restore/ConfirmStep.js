@@ -1,9 +1,11 @@
 import { useMemo } from 'react';
 import { countDataset } from '../../backup/datasets.js';
 import { formatFileName } from '../../backup/describeBackups.js';
+import { REFUSAL_MESSAGES } from '../../backup/refusalMessages.js';
 import { Banner } from '../../components/Banner.js';
-import { Button } from '../../components/Button.js';
+import { ButtonRow } from '../../components/ButtonRow.js';
 import { Card } from '../../components/Card.js';
+import { ErrorBanner } from '../../components/ErrorBanner.js';
 import { FormScrollView } from '../../components/FormScrollView.js';
 import { BottomBar, Screen } from '../../components/Screen.js';
 import { QueryContent } from '../../components/StateViews.js';
@@ -13,7 +15,6 @@ import { countStoredData } from '../../database/datasetRepository.js';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery.js';
 import { useServices } from '../../hooks/useServices.js';
 import { DataComparison } from './DataComparison.js';
-import { RefusalBanner } from './RefusalBanner.js';
 
 async function readDeviceData(connection) {
   return { ...(await countStoredData(connection)), catalogs: await listCatalogs(connection) };
@@ -32,20 +33,23 @@ export function ConfirmStep({ source, task, onCancel }) {
   const lacksPhotoFiles = fileData.photoCount > 0 && photoEntries.size === 0;
 
   const footer = (
-    <BottomBar>
-      <RefusalBanner error={task.error} />
+    <BottomBar
+      notice={task.error && <ErrorBanner error={task.error} messages={REFUSAL_MESSAGES} />}
+    >
       {task.isRunning ? (
         <TaskProgress title="Restoring…" task={task} />
       ) : (
-        <>
-          <Button
-            title={isDeviceEmpty ? 'Restore' : 'Replace all data'}
-            variant={isDeviceEmpty ? 'primary' : 'danger'}
-            isDisabled={deviceQuery.data === undefined}
-            onPress={task.run}
-          />
-          <Button title="Cancel" onPress={onCancel} />
-        </>
+        <ButtonRow
+          buttons={[
+            { title: 'Cancel', onPress: onCancel },
+            {
+              title: isDeviceEmpty ? 'Restore' : 'Replace all data',
+              variant: isDeviceEmpty ? 'primary' : 'danger',
+              isDisabled: deviceQuery.data === undefined,
+              onPress: task.run,
+            },
+          ]}
+        />
       )}
     </BottomBar>
   );

@@ -2,6 +2,7 @@ import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { Divider } from '../../components/ListRow.js';
+import { useIsNarrow } from '../../hooks/useIsNarrow.js';
 import { useServices } from '../../hooks/useServices.js';
 import { formatInteger } from '../../models/formatQuantities.js';
 import { formatDayAndTime } from '../../models/formatTimestamps.js';
@@ -27,12 +28,20 @@ const ROWS = [
 /** Shows two states side by side. Each has the counts of `countDataset` and its `catalogs`. */
 export function DataComparison({ deviceData, fileData }) {
   const now = useServices().clock.now();
+  // At a large text size, a row's title takes a line of its own above the two values.
+  const isNarrow = useIsNarrow();
+  const valueStyle = [styles.value, !isNarrow && styles.trailingValue];
   return (
     <View>
       <View aria-hidden style={styles.row}>
-        <View style={styles.title} />
+        {!isNarrow && <View style={styles.title} />}
         {COLUMN_TITLES.map((title) => (
-          <AppText key={title} variant="label" color="textMuted" style={styles.value}>
+          <AppText
+            key={title}
+            variant="label"
+            color={isNarrow ? 'text' : 'textMuted'}
+            style={valueStyle}
+          >
             {title}
           </AppText>
         ))}
@@ -46,11 +55,15 @@ export function DataComparison({ deviceData, fileData }) {
           <Fragment key={title}>
             <Divider />
             <View accessible aria-label={label} style={styles.row}>
-              <AppText variant="label" style={styles.title}>
+              <AppText
+                variant="label"
+                color={isNarrow ? 'textMuted' : 'text'}
+                style={isNarrow ? styles.stackedTitle : styles.title}
+              >
                 {title}
               </AppText>
-              <AppText style={styles.value}>{deviceValue}</AppText>
-              <AppText weight="bold" style={styles.value}>
+              <AppText style={valueStyle}>{deviceValue}</AppText>
+              <AppText weight="bold" style={valueStyle}>
                 {fileValue}
               </AppText>
             </View>
@@ -62,7 +75,15 @@ export function DataComparison({ deviceData, fileData }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
   title: { flex: 1 },
-  value: { flex: 1, textAlign: 'right' },
+  stackedTitle: { width: '100%' },
+  value: { flex: 1 },
+  trailingValue: { textAlign: 'right' },
 });

@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { listBackups, listSnapshots } from '../../backup/backupFiles.js';
 import { formatFileDetails, formatFileName, formatFileTime } from '../../backup/describeBackups.js';
 import { listKeptStateFiles } from '../../backup/keptStates.js';
+import { REFUSAL_MESSAGES } from '../../backup/refusalMessages.js';
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
+import { ErrorBanner } from '../../components/ErrorBanner.js';
 import { FormScrollView } from '../../components/FormScrollView.js';
 import { ListCard, ListRow } from '../../components/ListRow.js';
 import { BottomBar, Screen } from '../../components/Screen.js';
@@ -13,7 +15,6 @@ import { TaskProgress } from '../../components/TaskProgress.js';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery.js';
 import { useServices } from '../../hooks/useServices.js';
 import { spacing } from '../../theme/tokens.js';
-import { RefusalBanner } from './RefusalBanner.js';
 
 function FileSection({ title, hint, icon, files, task }) {
   const now = useServices().clock.now();
@@ -55,8 +56,9 @@ export function SourceStep({ task }) {
   const copyToCache = task.error?.code === 'NEEDS_COPY';
 
   const footer = (
-    <BottomBar>
-      <RefusalBanner error={task.error} />
+    <BottomBar
+      notice={task.error && <ErrorBanner error={task.error} messages={REFUSAL_MESSAGES} />}
+    >
       {task.isRunning ? (
         <TaskProgress title="Checking the file…" task={task} />
       ) : (

@@ -1,7 +1,6 @@
 import { useCallback, useState } from 'react';
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
-import { Card } from '../../components/Card.js';
 import { FormScrollView } from '../../components/FormScrollView.js';
 import { ListCard, ListRow } from '../../components/ListRow.js';
 import { BottomBar, Screen } from '../../components/Screen.js';
@@ -16,6 +15,24 @@ import { useSharedFile } from '../../hooks/useSharedFile.js';
 import { formatByteSize, formatCount } from '../../models/formatQuantities.js';
 import { sendCatalog } from '../../store/mergeThunks.js';
 import { SendOutcome } from './SendOutcome.js';
+
+const RECEIVING_STEPS = [
+  {
+    icon: 'folder-download-outline',
+    title: 'Save the file there',
+    subtitle: 'Send it by cable, memory card or any sharing app',
+  },
+  {
+    icon: 'tray-arrow-down',
+    title: 'Import it in Lapidarium',
+    subtitle: 'Tap the down arrow at the top of “Catalogs” and choose the file',
+  },
+  {
+    icon: 'call-merge',
+    title: 'The work is combined',
+    subtitle: 'Nothing is replaced without asking',
+  },
+];
 
 async function getCatalogSummary(connection, catalogId) {
   const catalog = (await listCatalogSummaries(connection)).find(({ id }) => id === catalogId);
@@ -82,13 +99,14 @@ export function SendCatalogScreen({ route }) {
               error={error}
               includesPhotos={includesPhotos && catalog.photoCount > 0}
             />
-            <Card title="On the other device" icon="tray-arrow-down">
-              <AppText color="textMuted">
-                Save this file there first. Then open Lapidarium, tap the import arrow at the top of
-                the catalogs list and choose the file. It is combined with the work that is already
-                there, and nothing is replaced without asking.
-              </AppText>
-            </Card>
+            <AppText role="heading" variant="bodyStrong">
+              On the other device
+            </AppText>
+            <ListCard>
+              {RECEIVING_STEPS.map((step) => (
+                <ListRow key={step.title} {...step} />
+              ))}
+            </ListCard>
           </FormScrollView>
         )}
       </QueryContent>

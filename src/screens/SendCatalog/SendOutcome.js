@@ -1,7 +1,8 @@
 import { formatPhotoSubject } from '../../backup/describeBackups.js';
 import { Banner } from '../../components/Banner.js';
 import { ErrorBanner } from '../../components/ErrorBanner.js';
-import { FileResult, SHARE_ERROR_MESSAGES } from '../../components/FileResult.js';
+import { FileResult } from '../../components/FileResult.js';
+import { RevealedView } from '../../components/RevealedView.js';
 import { formatByteSize, formatCount } from '../../models/formatQuantities.js';
 
 function describeShortage({ requiredBytes, availableBytes }, includesPhotos) {
@@ -36,14 +37,14 @@ function FinishedFile({ file }) {
 }
 
 export function SendOutcome({ file, error, includesPhotos }) {
+  if (!file && !error) return null;
   const messages = {
-    ...SHARE_ERROR_MESSAGES,
     STORAGE_FULL: (details) => describeShortage(details, includesPhotos),
   };
   return (
-    <>
+    <RevealedView>
       {file && <FinishedFile key={file.path} file={file} />}
       <ErrorBanner error={error} messages={messages} />
-    </>
+    </RevealedView>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { CardColumns } from '../../components/CardColumns.js';
 import { ErrorBanner } from '../../components/ErrorBanner.js';
 import { FormScrollView } from '../../components/FormScrollView.js';
 import { Icon } from '../../components/Icon.js';
@@ -29,33 +30,37 @@ export function SettingsScreen({ navigation }) {
   return (
     <Screen>
       <ScreenHeader title="Settings and backup" />
-      <FormScrollView>
-        <BackupCard />
-        <ErrorBanner error={placementError} />
-        <ListCard>
-          <PickList
-            label="Default placement"
-            options={toOptions(PLACEMENT_LABELS)}
-            value={defaultPlacement}
-            onChange={changePlacement}
-          >
-            <ListRow
-              title="Default placement"
-              value={PLACEMENT_LABELS[defaultPlacement]}
-              trailing={<Icon name="chevron-down" color="textMuted" />}
-            />
-          </PickList>
-          <ListRow
-            title="Snippets"
-            value={snippets && String(snippets.length)}
-            onPress={() => navigation.navigate(ROUTES.snippets)}
-          />
-          <RecordedByRow />
-          <ListRow title="Units" value="cm" />
-        </ListCard>
-        <ListCard>
-          <ListRow title="About Lapidarium" onPress={() => navigation.navigate(ROUTES.about)} />
-        </ListCard>
+      <FormScrollView isWide>
+        <CardColumns>
+          <BackupCard />
+          <>
+            <ErrorBanner error={placementError} />
+            <ListCard>
+              <PickList
+                label="Default placement"
+                options={toOptions(PLACEMENT_LABELS)}
+                value={defaultPlacement}
+                onChange={changePlacement}
+              >
+                <ListRow
+                  title="Default placement"
+                  value={PLACEMENT_LABELS[defaultPlacement]}
+                  trailing={<Icon name="chevron-down" color="textMuted" />}
+                />
+              </PickList>
+              <ListRow
+                title="Snippets"
+                value={snippets && String(snippets.length)}
+                onPress={() => navigation.navigate(ROUTES.snippets)}
+              />
+              <RecordedByRow />
+              <ListRow title="Units" value="cm" />
+            </ListCard>
+            <ListCard>
+              <ListRow title="About Lapidarium" onPress={() => navigation.navigate(ROUTES.about)} />
+            </ListCard>
+          </>
+        </CardColumns>
       </FormScrollView>
     </Screen>
   );

@@ -37,9 +37,9 @@ test('a new backup is listed with its count and size', async () => {
   expectText('2 monuments · 2.0 MB');
 });
 
-test('the card warns that a backup in the app is lost with the phone', async () => {
+test('the card warns that a backup in the app is lost with the device', async () => {
   await openSettingsWith(DATASET);
-  expectText(/lost with the phone/);
+  expectText(/lost with the device/);
 });
 
 test('a backup is shared as a ZIP file', async () => {

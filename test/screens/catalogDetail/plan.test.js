@@ -140,18 +140,18 @@ test('the buttons zoom and fit', async () => {
   expect(screen.getByText('5 m')).toBeOnTheScreen();
 });
 
-test('"Show my position" brings a distant user into view', async () => {
+test('"Show my location" brings a distant user into view', async () => {
   const services = await openPlan(ROW);
   await emitFix(services, { lat: 50.01, lon: 25 });
   expect(screen.queryByTestId('user-position')).toBeNull();
-  await press('Show my position');
+  await press('Show my location');
   expect(screen.getByTestId('user-position')).toBeOnTheScreen();
 });
 
-test('"Show my position" says when there is no fix yet', async () => {
+test('"Show my location" says when there is no fix yet', async () => {
   await openPlan(ROW);
-  await press('Show my position');
-  expect(screen.getByText(/^Waiting for your position/)).toBeOnTheScreen();
+  await press('Show my location');
+  expect(screen.getByText(/^Waiting for your location/)).toBeOnTheScreen();
 });
 
 test('5,000 monuments are drawn with seven SVG paths', async () => {

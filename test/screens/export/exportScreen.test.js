@@ -19,7 +19,7 @@ describe('choices', () => {
 
   test('photo file names can be left out', async () => {
     const services = await launchInExport([{ photos: [{}] }]);
-    fireEvent(screen.getByLabelText('Include photo file names'), 'valueChange', false);
+    await press('Include photo file names', 'switch');
     await createFile();
     expect(readSharedWorkbook(services).headers).not.toContain('Photos');
   });
@@ -167,17 +167,17 @@ describe('notices', () => {
     expect(screen.getByText(/The spreadsheet will have only the headings/)).toBeOnTheScreen();
   });
 
-  test('map points need a position', async () => {
+  test('map points need a location', async () => {
     await launchInExport([{}]);
     await press(/^Map points/, 'radio');
     expect(getButton('Create file')).toBeDisabled();
   });
 
-  test('map points say how many monuments had no position', async () => {
+  test('map points say how many monuments had no location', async () => {
     await launchInExport([{ number: 1, lat: 50, lon: 25 }, { number: 2 }, { number: 3 }]);
     await press(/^Map points/, 'radio');
     await createFile();
-    expect(screen.getByText('2 monuments have no position')).toBeOnTheScreen();
+    expect(screen.getByText('2 monuments have no location')).toBeOnTheScreen();
   });
 
   test('a missing photo is named', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { unzipSync } from 'fflate';
 import { launchApp, press } from '../../support/appDriver.js';
 import { readDataFile } from '../../support/backupDriver.js';
@@ -53,7 +53,7 @@ test('a failure to share is explained', async () => {
 });
 
 test('the photos can be left out', async () => {
-  fireEvent(screen.getByLabelText('Include photos'), 'valueChange', false);
+  await press('Include photos', 'switch');
   expect(Object.keys(unzipSync(await shareFile()))).toEqual(['data.json']);
 });
 

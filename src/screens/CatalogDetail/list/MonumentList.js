@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import { useIsTablet } from '../../../hooks/useIsTablet.js';
 import { parseSearchQuery } from '../../../search/parseSearchQuery.js';
 import { radii, spacing } from '../../../theme/tokens.js';
 import { createStylesHook } from '../../../theme/useTheme.js';
 import { MonumentRow } from '../MonumentRow.js';
+import { useCatalogLayout } from '../useCatalogLayout.js';
 
 // Anchoring to the first visible row would hide a monument that is added above it.
 const CONTENT_POSITION = { disabled: true };
@@ -16,18 +16,18 @@ const getRowKey = (row) => row.id;
 /** `page` is the data of `useMonumentRows`. */
 export function MonumentList({ page, header, onEndReached, onOpenMonument }) {
   const styles = useStyles();
-  const isTablet = useIsTablet();
+  const { isWide } = useCatalogLayout();
   const { rows, filter, isDescending } = page;
   const query = useMemo(() => parseSearchQuery(filter.searchText), [filter.searchText]);
   const digitCount = String(Math.max(10, rows[0].number, rows.at(-1).number)).length;
 
   // Other rows start from the top. A reused FlashList would also keep the row heights of the other
   // column count, and throw on a late layout event for a row that it no longer has.
-  const listKey = JSON.stringify([filter, isDescending, isTablet]);
+  const listKey = JSON.stringify([filter, isDescending, isWide]);
 
   // On a phone the rows join into one card, and on a tablet each is a card in two columns.
   function renderRow({ item, index }) {
-    const frameStyle = isTablet
+    const frameStyle = isWide
       ? styles.card
       : [index === 0 && styles.first, index === rows.length - 1 && styles.last];
     return (
@@ -47,7 +47,7 @@ export function MonumentList({ page, header, onEndReached, onOpenMonument }) {
       key={listKey}
       testID="monument-list"
       data={rows}
-      numColumns={isTablet ? 2 : 1}
+      numColumns={isWide ? 2 : 1}
       keyExtractor={getRowKey}
       renderItem={renderRow}
       ListHeaderComponent={header}
@@ -56,7 +56,7 @@ export function MonumentList({ page, header, onEndReached, onOpenMonument }) {
       maintainVisibleContentPosition={CONTENT_POSITION}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={isTablet ? styles.tabletContent : styles.content}
+      contentContainerStyle={isWide ? styles.tabletContent : styles.content}
     />
   );
 }

@@ -11,7 +11,7 @@ export function PlanButtons({ hasUserPosition, onLocate, onFit, onZoom }) {
     <View style={styles.buttons}>
       <IconButton
         icon={hasUserPosition ? 'crosshairs-gps' : 'crosshairs-question'}
-        label="Show my position"
+        label="Show my location"
         color={hasUserPosition ? 'info' : 'text'}
         onPress={onLocate}
       />

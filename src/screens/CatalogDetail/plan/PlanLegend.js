@@ -6,7 +6,7 @@ import { Touchable } from '../../../components/Touchable.js';
 import { getConditionLabel } from '../../../models/enums.js';
 import { formatCount } from '../../../models/formatQuantities.js';
 import { CONDITION_VALUES } from '../../../search/monumentFilter.js';
-import { spacing } from '../../../theme/tokens.js';
+import { spacing, touchTargets } from '../../../theme/tokens.js';
 import { ConditionMarker } from '../ConditionMarker.js';
 
 function PlanNote({ icon, text, onPress }) {
@@ -20,7 +20,7 @@ function PlanNote({ icon, text, onPress }) {
   );
   if (!onPress) return <View style={styles.note}>{content}</View>;
   return (
-    <Touchable label={`${text}, show`} hitSlop={spacing.xs} onPress={onPress} style={styles.note}>
+    <Touchable label={`${text}, show`} onPress={onPress} style={styles.note}>
       {content}
       <AppText variant="label" weight="bold" color="accent">
         Show
@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    minHeight: 40,
+    minHeight: touchTargets.minimum,
     paddingHorizontal: spacing.xs,
   },
   noteText: { flex: 1 },

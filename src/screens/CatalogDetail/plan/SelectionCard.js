@@ -27,6 +27,7 @@ export function SelectionCard({ catalogId, selection, fix, onStep, onOpenMonumen
       <MonumentRow
         monument={rowQuery.data}
         relativePosition={fix ? describeRelativePosition(monument, fix) : undefined}
+        hasChevron
         onPress={onOpenMonument}
       />
       {selection.count > 1 && (

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Banner } from '../../../components/Banner.js';
 import { ErrorBanner } from '../../../components/ErrorBanner.js';
@@ -8,6 +8,7 @@ import { createPlan, findOrigin } from '../../../plan/createPlan.js';
 import { isInView, toScreenPoint, zoomViewport } from '../../../plan/viewport.js';
 import { radii, spacing } from '../../../theme/tokens.js';
 import { createStylesHook } from '../../../theme/useTheme.js';
+import { useCatalogLayout } from '../useCatalogLayout.js';
 import { PlanButtons } from './PlanButtons.js';
 import { PlanCanvas } from './PlanCanvas.js';
 import { PlanLegend } from './PlanLegend.js';
@@ -18,7 +19,8 @@ import { usePlanViewport } from './usePlanViewport.js';
 // Nearer to the edge, a point can be behind the buttons.
 const REVEAL_INSET = 56;
 
-const WAITING_MESSAGE = 'Waiting for your position. Check that location is switched on.';
+const WAITING_MESSAGE =
+  'Waiting for your location. Check that it is switched on in this device’s settings.';
 const DENIED_MESSAGE = 'Allow location to see where you stand.';
 
 /** `monuments` are those with a position, at least one. */
@@ -31,7 +33,7 @@ export function SitePlan({
 }) {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
-  const hasSidePanel = width > height;
+  const hasSidePanel = useCatalogLayout().isWide && width > height;
   // A fixed origin keeps the viewport in place when an edit reloads the monuments.
   const [origin] = useState(() => findOrigin(monuments));
   const plan = useMemo(() => createPlan(monuments, origin), [monuments, origin]);
@@ -49,6 +51,12 @@ export function SitePlan({
     const { viewport, size } = camera;
     if (!isInView(toScreenPoint(point, viewport, size), size, -REVEAL_INSET)) centerOnPoint(point);
   }
+
+  // A card, a rotation or a change of text size can resize the plan past the selected point.
+  const revealSelection = useEffectEvent(() => selection.point && revealPoint(selection.point));
+  useEffect(() => {
+    revealSelection();
+  }, [camera.size]);
 
   function selectTappedPoints(points) {
     // The card resizes the canvas, which would refit the plan under the finger.

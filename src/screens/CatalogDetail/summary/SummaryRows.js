@@ -3,10 +3,11 @@ import { AppText } from '../../../components/AppText.js';
 import { Icon } from '../../../components/Icon.js';
 import { ProgressBar } from '../../../components/ProgressBar.js';
 import { Touchable } from '../../../components/Touchable.js';
+import { useIsNarrow } from '../../../hooks/useIsNarrow.js';
 import { formatCount, formatInteger, formatPercent } from '../../../models/formatQuantities.js';
 import { spacing, touchTargets } from '../../../theme/tokens.js';
 
-const COUNT_WIDTH = 44;
+const COUNT_WIDTH = 40;
 
 export function ProgressRow({ title, missingText, missingCount, totalCount, onPress }) {
   const doneCount = totalCount - missingCount;
@@ -25,8 +26,12 @@ export function ProgressRow({ title, missingText, missingCount, totalCount, onPr
           fraction={doneCount / totalCount}
           color={isComplete ? 'success' : 'primary'}
         />
-        <View style={styles.texts}>
-          <AppText variant="helper" color={isComplete ? 'success' : 'textMuted'}>
+        <View style={styles.line}>
+          <AppText
+            variant="helper"
+            color={isComplete ? 'success' : 'textMuted'}
+            style={styles.fill}
+          >
             {statusText}
           </AppText>
           <AppText variant="helper" color="textMuted">
@@ -42,22 +47,30 @@ export function ProgressRow({ title, missingText, missingCount, totalCount, onPr
 /** One bar of a chart. `unit` is the singular noun that `count` counts. */
 export function BarRow({ marker, title, titleWidth, count, unit, maxCount, color, onPress }) {
   const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
+  const bar = <ProgressBar label={title} fraction={count / maxCount} color={color} />;
   return (
     <Touchable label={`${title}, ${formatCount(count, unit)}`} onPress={onPress} style={styles.row}>
-      {marker}
-      <AppText variant="label" style={[styles.title, { width: titleWidth * fontScale }]}>
-        {title}
-      </AppText>
-      <View aria-hidden style={styles.bar}>
-        <ProgressBar label={title} fraction={count / maxCount} color={color} />
+      <View aria-hidden style={styles.progress}>
+        <View style={styles.line}>
+          {marker}
+          <AppText
+            variant="label"
+            style={isNarrow ? styles.fill : [styles.title, { width: titleWidth * fontScale }]}
+          >
+            {title}
+          </AppText>
+          {!isNarrow && <View style={styles.fill}>{bar}</View>}
+          <AppText
+            variant="label"
+            weight="bold"
+            style={!isNarrow && [styles.count, { minWidth: COUNT_WIDTH * fontScale }]}
+          >
+            {formatInteger(count)}
+          </AppText>
+        </View>
+        {isNarrow && bar}
       </View>
-      <AppText
-        variant="label"
-        weight="bold"
-        style={[styles.count, { minWidth: COUNT_WIDTH * fontScale }]}
-      >
-        {formatInteger(count)}
-      </AppText>
       <Icon name="chevron-right" color="textMuted" />
     </Touchable>
   );
@@ -70,6 +83,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: touchTargets.minimum,
     marginRight: -spacing.sm,
+    paddingVertical: spacing.xs,
   },
   progress: { flex: 1, gap: spacing.xs },
   texts: {
@@ -79,6 +93,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   title: { flexShrink: 1 },
-  bar: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fill: { flex: 1 },
   count: { textAlign: 'right' },
 });

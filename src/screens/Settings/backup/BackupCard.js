@@ -61,7 +61,7 @@ export function BackupCard() {
         {report && <BackupReport report={report} />}
         <SaveOutcome directoryName={savedDirectoryName} error={saveTask.error} />
         <AppText variant="helper" color="textMuted">
-          A backup kept only in this app is lost with the phone. Share it, or save it to a folder
+          A backup kept only in this app is lost with the device. Share it, or save it to a folder
           and copy it elsewhere.
         </AppText>
         <BackupList

@@ -22,7 +22,7 @@ function BackupRow({ backup, now, isBusy, onShare, onSave, onRestore, onDelete }
     { title: 'Share backup', icon: 'share-variant-outline', onPress: onShare },
     { title: 'Save to folder', icon: 'folder-download-outline', onPress: onSave },
     { title: 'Restore this backup', icon: 'backup-restore', onPress: onRestore },
-    { title: 'Delete backup', icon: 'delete-outline', onPress: onDelete, isDestructive: true },
+    { title: 'Delete backup', icon: 'trash-can-outline', onPress: onDelete, isDestructive: true },
   ];
   return (
     <ListRow

@@ -31,7 +31,7 @@ export function BackupError({ error, request, onRetry }) {
     <Banner
       tone="warning"
       title="Not enough space for the backup"
-      message={`${need}You can write it straight to a memory card or USB drive.`}
+      message={`${need}You can save it straight to a memory card or USB drive.`}
       actions={actions}
     />
   );

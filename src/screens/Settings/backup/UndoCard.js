@@ -4,11 +4,10 @@ import { formatFileName, UNDO_WORDING } from '../../../backup/describeBackups.js
 import { countKeptOnlyPhotos, listKeptStateFiles } from '../../../backup/keptStates.js';
 import { AppText } from '../../../components/AppText.js';
 import { Banner } from '../../../components/Banner.js';
-import { Button } from '../../../components/Button.js';
+import { ButtonRow } from '../../../components/ButtonRow.js';
 import { Card } from '../../../components/Card.js';
 import { ConfirmSheet } from '../../../components/ConfirmSheet.js';
 import { ErrorBanner } from '../../../components/ErrorBanner.js';
-import { FieldRow } from '../../../components/Field.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery.js';
 import { useServices } from '../../../hooks/useServices.js';
@@ -46,19 +45,21 @@ export function UndoCard({ isBusy, onUndo }) {
           <AppText variant="helper" color="textMuted">
             {describeKeptStates(keptStates, services.clock.now())}
           </AppText>
-          <FieldRow weights={[3, 1]} minChildWidth={112}>
-            <Button
-              title={UNDO_WORDING[newestState.replacedBy].action}
-              isDisabled={isBusy}
-              onPress={() => onUndo(newestState)}
-            />
-            <Button
-              title="Discard"
-              label="Discard the kept data"
-              isDisabled={isBusy}
-              onPress={askToDiscard.run}
-            />
-          </FieldRow>
+          <ButtonRow
+            buttons={[
+              {
+                title: UNDO_WORDING[newestState.replacedBy].action,
+                isDisabled: isBusy,
+                onPress: () => onUndo(newestState),
+              },
+              {
+                title: 'Discard',
+                label: 'Discard the kept data',
+                isDisabled: isBusy,
+                onPress: askToDiscard.run,
+              },
+            ]}
+          />
           <ErrorBanner error={askToDiscard.error} />
         </Card>
       )}
