@@ -72,5 +72,5 @@ const useStyles = createStylesHook((colors) => ({
   primary: { backgroundColor: colors.primary },
   glyph: { alignSelf: 'stretch', lineHeight: 32, textAlign: 'center' },
   markGlyph: { fontSize: 25, lineHeight: 36 },
-  caption: { fontSize: 11, lineHeight: 15, textAlign: 'center' },
+  caption: { maxWidth: 120, fontSize: 11, lineHeight: 15, textAlign: 'center' },
 }));

@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useServices } from '../hooks/useServices.js';
 import { getPhotoPath } from '../storage/paths.js';
@@ -22,7 +22,7 @@ function getDecodingProps(pixelCount) {
 function UnavailablePhoto({ title, message }) {
   const styles = useStyles();
   return (
-    <View style={styles.unavailable}>
+    <ScrollView contentContainerStyle={styles.unavailable}>
       <Icon name="image-broken-variant" size={40} color="onPhoto" />
       <AppText variant="bodyStrong" color="onPhoto" style={styles.text}>
         {title}
@@ -30,7 +30,7 @@ function UnavailablePhoto({ title, message }) {
       <AppText variant="helper" color="onPhoto" style={styles.text}>
         {message}
       </AppText>
-    </View>
+    </ScrollView>
   );
 }
 
@@ -101,11 +101,12 @@ export function ZoomablePhoto({ fileName, style, ...imageProps }) {
 const useStyles = createStylesHook((colors) => ({
   frame: { flex: 1, overflow: 'hidden', backgroundColor: colors.photoBackground },
   unavailable: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    padding: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
   },
   text: { textAlign: 'center' },
 }));

@@ -32,6 +32,8 @@ export const scenarios = {
     await page.getByLabel('Birth date', { exact: true }).fill('1821');
     await capture('suggestion', WHOLE_FORM);
 
+    // A browser blurs on mouse down, which removes the field's helper text and moves the button.
+    await page.getByLabel('Birth date', { exact: true }).blur();
     await page.getByRole('button', { name: /^Use Friday/ }).click();
     await page.getByLabel('Birth date', { exact: true }).fill('1893');
     await page.getByLabel('Birth date', { exact: true }).blur();

@@ -1,8 +1,8 @@
 const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
 
 const CAPTURE_TIMEOUT_MS = 20_000;
-// Tall enough for the location card with a notice, at every width.
-const LOCATION_VIEW = { height: 860 };
+// Tall enough for the location card with a notice, at every width and text size.
+const LOCATION_VIEW = { height: 1500 };
 
 async function openCatalog({ page, dev }) {
   await dev.loadSampleCatalog('medium', { monumentCount: 12 });
@@ -46,15 +46,17 @@ export const scenarios = {
     await capture('delete');
   },
 
-  async notes(context) {
+  async typed(context) {
     const { page, capture } = context;
     await addMonument(context, 'noFix');
     await pressButton(page, 'Enter manually');
     await page.getByLabel('Latitude').fill('49.8397, 24.0297');
+    await pressButton(page, 'Done');
+    await capture('manual-position', LOCATION_VIEW);
     await page
       .getByLabel('Condition notes')
       .fill('Leans to the east. The lower third is buried, and lichen covers the last two lines.');
-    await capture('manual-position', { height: 1500 });
+    await capture('condition');
   },
 
   async next(context) {
@@ -65,7 +67,7 @@ export const scenarios = {
     await page.getByLabel('Shape', { exact: true }).fill('round-topped stele');
     await pressButton(page, 'Add next');
     await page.getByText('Previous stone').waitFor();
-    await capture('capturing', { height: 1200 });
+    await capture('capturing', LOCATION_VIEW);
   },
 
   async nextWithoutPosition(context) {
@@ -74,6 +76,7 @@ export const scenarios = {
     await page.getByText('Stay at the stone · 13 s').waitFor();
     await pressButton(page, 'Add next');
     await page.getByText('Monument 13 has no position').waitFor();
+    await context.capture(undefined, LOCATION_VIEW);
   },
 
   async invalid(context) {
@@ -84,7 +87,7 @@ export const scenarios = {
     await page.getByLabel('Latitude').fill('91');
     await page.getByLabel('Number').fill('5');
     await page.getByText('Number already used').waitFor();
-    await capture('fields', { height: 1200 });
+    await capture('fields', { height: 1800 });
   },
 
   async unsaved(context) {
@@ -94,6 +97,18 @@ export const scenarios = {
     await dev.failSaves();
     await page.getByLabel('Section, row, plot').fill('B / 3 / 12');
     await page.getByText('Not saved', { exact: true }).waitFor();
+    await context.capture();
+    await pressButton(page, 'Add next');
+    await page.getByRole('button', { name: 'Dismiss' }).waitFor();
+    await context.capture('add-next');
+  },
+
+  async locationCleared(context) {
+    const { page, capture } = context;
+    await openCatalog(context);
+    await page.getByRole('button', { name: /^Monument 2,/ }).click();
+    await pressButton(page, 'Clear position');
+    await capture('notice', LOCATION_VIEW);
   },
 
   locationLow: createLocationScenario('poorFix', /^Low accuracy/),
@@ -109,7 +124,7 @@ export const scenarios = {
     await page.getByRole('button', { name: /^Monument 2,/ }).click();
     await pressButton(page, 'Recapture');
     await page.getByText(/from the other monuments$/).waitFor();
-    await capture('notice', { height: 1100 });
+    await capture('notice', LOCATION_VIEW);
   },
 
   async photoProblems(context) {
@@ -143,6 +158,9 @@ export const scenarios = {
     await capture('strip');
     await pressButton(page, 'Photo 1, main');
     await capture('viewer');
+    await pressButton(page, 'Back');
+    await pressButton(page, 'Open epitaph editor');
+    await capture('epitaph');
   },
 
   async viewer(context) {

@@ -9,8 +9,8 @@ import { getMainPhoto } from '../../models/monumentRecord.js';
 import { radii, spacing, touchTargets } from '../../theme/tokens.js';
 import { createStylesHook } from '../../theme/useTheme.js';
 
-// Two lines of text. When the keyboard leaves less, the photo gives way.
-const MIN_TEXT_HEIGHT = 96;
+// The text keeps one line and a margin of this height. When the keys leave less, the photo shrinks.
+const LINE_HEIGHT = touchTargets.minimum;
 
 /** Shows one of `photos` above `children`, or beside them on a tablet and in landscape unless `isNarrow`. */
 export function PhotoLayout({ photos, isPhotoShown, isNarrow, children }) {
@@ -54,7 +54,7 @@ export function PhotoLayout({ photos, isPhotoShown, isNarrow, children }) {
           )}
         </View>
       )}
-      <View style={[styles.text, !isSideBySide && { minHeight: MIN_TEXT_HEIGHT * fontScale }]}>
+      <View style={[styles.text, !isSideBySide && { minHeight: LINE_HEIGHT * (fontScale + 1) }]}>
         {children}
       </View>
     </View>

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
+import { IconButton } from '../../components/IconButton.js';
 import { Sheet } from '../../components/Sheet.js';
 import { SIGLA_KEYS } from '../../epitaph/toolbarKeys.js';
 import { radii, spacing } from '../../theme/tokens.js';
@@ -23,7 +24,14 @@ const HELP_BY_SIGLUM = {
 export function SiglaHelpSheet({ isVisible, onClose }) {
   const styles = useStyles();
   return (
-    <Sheet isVisible={isVisible} title="What the marks mean" onClose={onClose}>
+    <Sheet isVisible={isVisible} onClose={onClose}>
+      {/* The list is taller than a phone, so its Done button starts out of view. */}
+      <View style={styles.row}>
+        <AppText role="heading" variant="heading" style={styles.texts}>
+          What the marks mean
+        </AppText>
+        <IconButton icon="close" label="Close help" onPress={onClose} style={styles.closeButton} />
+      </View>
       <AppText color="textMuted">
         Copy only what is carved, one line of the stone to a line. Marks tell a reader what you saw
         and what you added. Tap a bracket key, type, and tap it again to leave the brackets.
@@ -61,6 +69,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radii.field,
     backgroundColor: colors.surfaceMuted,
   },
+  closeButton: { margin: -spacing.md, marginLeft: 0 },
   texts: { flex: 1 },
   example: { fontSize: 17, lineHeight: 26 },
 }));

@@ -64,12 +64,14 @@ export function MonumentBar({ monumentId }) {
   }
 
   if (isKeyboardVisible) return null;
+  const notice = addition.error && (
+    <ErrorBanner
+      error={addition.error}
+      actions={[{ title: 'Dismiss', onPress: addition.clearError }]}
+    />
+  );
   return (
-    <BottomBar>
-      <ErrorBanner
-        error={addition.error}
-        actions={[{ title: 'Dismiss', onPress: addition.clearError }]}
-      />
+    <BottomBar notice={notice}>
       <View style={styles.row}>
         {renderArrow('chevron-left', 'Previous monument', previousId)}
         <Button

@@ -9,7 +9,7 @@ export function RemarksSection({ monumentId }) {
   const { clock } = useServices();
   const createdAt = useSelector((state) => selectMonumentField(state, monumentId, 'createdAt'));
   return (
-    <Card title="Remarks" icon="note-text-outline">
+    <Card title="Remarks" icon="comment-outline">
       <RecordField
         monumentId={monumentId}
         field="remarks"

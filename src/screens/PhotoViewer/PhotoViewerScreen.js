@@ -8,20 +8,24 @@ import { PhotoMenu } from '../../components/PhotoMenu.js';
 import { BottomBar, Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { ZoomablePhoto } from '../../components/ZoomablePhoto.js';
+import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape.js';
 import { useServices } from '../../hooks/useServices.js';
 import { formatDayAndTime } from '../../models/formatTimestamps.js';
 import { getMainPhoto } from '../../models/monumentRecord.js';
 import { selectChildren, selectMonumentField } from '../../store/monumentSelectors.js';
 import { spacing } from '../../theme/tokens.js';
 
-function PhotoCaption({ photo, isMain }) {
-  const { clock } = useServices();
-  const isDated = !Number.isNaN(Date.parse(photo.takenAt));
+function describeTakenAt({ takenAt }, now) {
+  const isDated = !Number.isNaN(Date.parse(takenAt));
+  return isDated ? `Taken ${formatDayAndTime(takenAt, now)}` : 'Date unknown';
+}
+
+function PhotoCaption({ text, isMain }) {
   return (
     <View style={styles.caption}>
       {isMain && <Badge text="Main" tone="primary" />}
       <AppText variant="helper" color="textMuted" style={styles.captionText}>
-        {isDated ? `Taken ${formatDayAndTime(photo.takenAt, clock.now())}` : 'Date unknown'}
+        {text}
       </AppText>
     </View>
   );
@@ -30,6 +34,9 @@ function PhotoCaption({ photo, isMain }) {
 /** Opens above the monument's editor, which keeps the record loaded. */
 export function PhotoViewerScreen({ navigation, route }) {
   const { monumentId, photoId } = route.params;
+  const { clock } = useServices();
+  // In landscape the header takes the bottom bar's content, which leaves its height to the photo.
+  const isCompact = useIsPhoneLandscape();
   const number = useSelector((state) => selectMonumentField(state, monumentId, 'number'));
   const photos = useSelector((state) => selectChildren(state, monumentId, 'photos'));
   const [selectedPhoto, setSelectedPhoto] = useState(null);
@@ -38,6 +45,9 @@ export function PhotoViewerScreen({ navigation, route }) {
   const photo =
     photos.find(({ id }) => id === photoId) ?? photos[selectedPhoto?.order] ?? photos.at(-1);
   const index = photos.indexOf(photo);
+  const isMain = photo === getMainPhoto(photos);
+  const takenAtText = photo && describeTakenAt(photo, clock.now());
+  const headerDetails = photo && isCompact ? [isMain && 'Main', takenAtText] : [];
 
   const showAdjacentPhoto = useCallback(
     (step) => {
@@ -58,22 +68,26 @@ export function PhotoViewerScreen({ navigation, route }) {
       <IconButton
         icon={icon}
         label={label}
-        isOutlined
+        isOutlined={!isCompact}
         isDisabled={photos[index + step] === undefined}
         onPress={() => showAdjacentPhoto(step)}
       />
     );
   }
 
+  const previousArrow = renderArrow('chevron-left', 'Previous photo', -1);
+  const nextArrow = renderArrow('chevron-right', 'Next photo', 1);
+
   return (
     <Screen
       footer={
-        photo && (
+        photo &&
+        !isCompact && (
           <BottomBar>
             <View style={styles.row}>
-              {renderArrow('chevron-left', 'Previous photo', -1)}
-              <PhotoCaption photo={photo} isMain={photo === getMainPhoto(photos)} />
-              {renderArrow('chevron-right', 'Next photo', 1)}
+              {previousArrow}
+              <PhotoCaption text={takenAtText} isMain={isMain} />
+              {nextArrow}
             </View>
           </BottomBar>
         )
@@ -81,8 +95,10 @@ export function PhotoViewerScreen({ navigation, route }) {
     >
       <ScreenHeader
         title={photo ? `Photo ${index + 1} of ${photos.length}` : 'Photos'}
-        subtitle={`Monument ${number}`}
+        subtitle={[`Monument ${number}`, ...headerDetails].filter(Boolean).join(' · ')}
       >
+        {isCompact && previousArrow}
+        {isCompact && nextArrow}
         {photo && <IconButton icon="dots-vertical" label="Photo options" onPress={openMenu} />}
       </ScreenHeader>
       {photo && (

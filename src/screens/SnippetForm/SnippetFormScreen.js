@@ -75,8 +75,7 @@ export function SnippetFormScreen({ navigation, route }) {
   return (
     <Screen
       footer={
-        <BottomBar>
-          <ErrorBanner error={save.error} />
+        <BottomBar notice={save.error && <ErrorBanner error={save.error} />}>
           <Button title="Save" variant="primary" isBusy={save.isRunning} onPress={save.run} />
         </BottomBar>
       }

@@ -151,3 +151,11 @@ test('a date field shows how the typed text was read', async () => {
 
   expect(screen.getByText('Read as 14 November 1887')).toBeOnTheScreen();
 });
+
+test('text that cannot be read is not described as the stored date', async () => {
+  await openMonument({ persons: [{ birthDate: '1893' }] });
+
+  await setText('Birth date', '03/04/1821');
+
+  expect(screen.queryByText(/^Read as/)).toBeNull();
+});

@@ -41,7 +41,7 @@ describe('every control has a role and a label', () => {
     ['the sheets of a person', ['Options for person 2', 'Delete person']],
     ['the Hebrew name keypad', ['Use Hebrew keypad']],
     ['the photo viewer', ['Photo 1, main', 'Photo options', 'Delete photo']],
-    ['the date converter', [/^Hebrew date converter$/, 'ת, 400', 'ר, 200']],
+    ['the date converter', ['Hebrew date converter, person 2', 'ת, 400', 'ר, 200']],
   ])('in %s', async (_, names) => {
     await launchInMonument([FULL_MONUMENT]);
     expect(await collectFaults(names)).toEqual([]);

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { Dimensions, StyleSheet } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { advanceTime, press } from '../../support/appDriver.js';
 import { launchInMonument } from '../../support/monumentDriver.js';
@@ -87,4 +87,21 @@ test('a file that cannot be decoded is explained', async () => {
   await openViewer(1);
   fireEvent(screen.getByTestId('zoomable-photo'), 'error');
   expect(screen.getByText('This photo cannot be shown')).toBeOnTheScreen();
+});
+
+describe('on a phone in landscape', () => {
+  const initialWindow = Dimensions.get('window');
+  beforeEach(() => Dimensions.set({ window: { ...initialWindow, width: 844, height: 390 } }));
+  afterEach(() => act(() => Dimensions.set({ window: initialWindow })));
+
+  test('the header holds the caption', async () => {
+    await openViewer(2);
+    expect(screen.getByText(/^Monument 1 · Main · /)).toBeOnTheScreen();
+  });
+
+  test('the arrow shows the next photo', async () => {
+    await openViewer(2);
+    await press('Next photo');
+    expect(getShownFileName()).toBe('monument-1_2.jpg');
+  });
 });

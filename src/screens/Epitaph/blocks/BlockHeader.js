@@ -53,7 +53,9 @@ export function BlockHeader({ blockId, blockIndex, blockCount, script, labelSuff
           onChange={(value) => editor.apply(setBlockOption, blockId, 'placement', value)}
           style={styles.placement}
         >
-          <AppText variant="label">{PLACEMENT_LABELS[placement]}</AppText>
+          <AppText variant="label" maxFontSizeMultiplier={1.5}>
+            {PLACEMENT_LABELS[placement]}
+          </AppText>
           <Icon name="chevron-down" size={18} />
         </PickList>
         <SegmentedControl
@@ -87,5 +89,5 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
     borderRadius: radii.pill,
   },
-  script: { flexGrow: 1, flexBasis: 124 },
+  script: { flexGrow: 1, flexBasis: SCRIPT_OPTIONS.length * touchTargets.minimum + spacing.sm },
 }));

@@ -7,10 +7,13 @@ import { formatAccuracy, formatCoordinates, isLowAccuracy } from '../../../locat
 import { CAPTURE_SECONDS } from '../../../location/startCapture.js';
 import { spacing } from '../../../theme/tokens.js';
 
+function describeMissingAccuracy({ locationSource, accuracyM }) {
+  if (locationSource === 'manual') return 'Entered manually';
+  return accuracyM === null ? 'Accuracy unknown' : null;
+}
+
 export function AccuracyBadge({ position }) {
-  if (position.lat === null) return null;
-  if (position.locationSource === 'manual') return <Badge text="Entered manually" />;
-  if (position.accuracyM === null) return <Badge text="Accuracy unknown" />;
+  if (position.lat === null || describeMissingAccuracy(position)) return null;
   return (
     <Badge
       text={`± ${formatAccuracy(position)}`}
@@ -27,11 +30,19 @@ export function PositionSummary({ position, isSearching, onClear }) {
       </AppText>
     );
   }
+  const accuracyNote = describeMissingAccuracy(position);
   return (
     <View style={styles.row}>
-      <AppText variant="cardTitle" selectable style={styles.grow}>
-        {formatCoordinates(position)}
-      </AppText>
+      <View style={styles.grow}>
+        <AppText variant="cardTitle" selectable>
+          {formatCoordinates(position)}
+        </AppText>
+        {accuracyNote && (
+          <AppText variant="helper" color="textMuted">
+            {accuracyNote}
+          </AppText>
+        )}
+      </View>
       <IconButton
         icon="close-circle-outline"
         label="Clear position"

@@ -77,7 +77,7 @@ export function PersonCard({ monumentId, personId, order, personCount, isNew, su
         {DATE_FIELDS.map((fields) =>
           renderTextField(fields.original, `${fields.label} as written`, {
             autoCapitalize: 'none',
-            placeholder: 'Such as 23 Iyar 5652',
+            placeholder: 'e.g. 23 Iyar 5652',
           }),
         )}
       </FieldRow>

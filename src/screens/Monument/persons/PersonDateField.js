@@ -13,9 +13,9 @@ export function PersonDateField({ target, fields, ...labelProps }) {
   const [person, changePerson] = usePersonFields(target, [fields.date, fields.isComputed]);
   const date = person[fields.date];
   const isComputed = person[fields.isComputed];
-  // While the field shows the typed text, the line below it shows how that text was read.
-  const [isTyping, setIsTyping] = useState(false);
-  const reading = isTyping && date !== '' ? `Read as ${formatLongDate(date)}` : null;
+  // While the field shows valid typed text, the line below it shows how that text was read.
+  const [isTextRead, setIsTextRead] = useState(false);
+  const reading = isTextRead && date !== '' ? `Read as ${formatLongDate(date)}` : null;
 
   // Invalid text restores the date from before the edit, and its mark with it.
   const computedDateRef = useRef(null);
@@ -24,14 +24,14 @@ export function PersonDateField({ target, fields, ...labelProps }) {
   }, [date, isComputed]);
 
   function commitDate(nextDate, { isReset }) {
-    setIsTyping(true);
+    setIsTextRead(!isReset);
     const isNextComputed = isReset && nextDate === computedDateRef.current;
     if (nextDate === date && isNextComputed === isComputed) return;
     changePerson({ [fields.date]: nextDate, [fields.isComputed]: isNextComputed });
   }
 
   function handleBlur() {
-    setIsTyping(false);
+    setIsTextRead(false);
     if (!isComputed) computedDateRef.current = null;
     dispatch(flushEdits());
   }

@@ -1,4 +1,4 @@
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { Badge } from '../../../components/Badge.js';
 import { Icon } from '../../../components/Icon.js';
 import { PhotoThumbnail } from '../../../components/PhotoThumbnail.js';
@@ -8,9 +8,17 @@ import { createStylesHook, useTheme } from '../../../theme/useTheme.js';
 
 const TILE_WIDTH = 100;
 const TILE_HEIGHT = 116;
+const MAX_TILE_SCALE = 1.4;
+
+/** Tiles grow with the text, so that the "Main" badge does not cover the photo. */
+function useTileSize() {
+  const scale = Math.max(1, Math.min(useWindowDimensions().fontScale, MAX_TILE_SCALE));
+  return { width: TILE_WIDTH * scale, height: TILE_HEIGHT * scale };
+}
 
 export function PhotoTile({ photo, isMain, onOpen, onOpenMenu }) {
   const styles = useStyles();
+  const tileSize = useTileSize();
   const photoNumber = photo.order + 1;
   return (
     <View>
@@ -19,7 +27,7 @@ export function PhotoTile({ photo, isMain, onOpen, onOpenMenu }) {
         onPress={onOpen}
         onLongPress={onOpenMenu}
       >
-        <PhotoThumbnail fileName={photo.fileName} style={styles.tile} />
+        <PhotoThumbnail fileName={photo.fileName} style={tileSize} />
         {isMain && <Badge text="Main" tone="primary" style={styles.badge} />}
       </Touchable>
       <Touchable
@@ -39,15 +47,15 @@ export function PhotoTile({ photo, isMain, onOpen, onOpenMenu }) {
 export function QueuedPhotoTile() {
   const styles = useStyles();
   const { colors } = useTheme();
+  const tileSize = useTileSize();
   return (
-    <View style={[styles.tile, styles.queuedTile]}>
+    <View style={[tileSize, styles.queuedTile]}>
       <ActivityIndicator accessible accessibilityLabel="Saving photo" color={colors.accent} />
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  tile: { width: TILE_WIDTH, height: TILE_HEIGHT },
   queuedTile: {
     justifyContent: 'center',
     borderRadius: radii.field,

@@ -43,7 +43,7 @@ export function PhotosSection({ monumentId }) {
       title="Photos"
       icon="camera-outline"
       accessory={
-        <AppText variant="helper" color="textMuted">
+        <AppText variant="helper" color="textMuted" maxFontSizeMultiplier={1.3}>
           {photos.length === 0 ? 'None yet' : photos.length}
         </AppText>
       }

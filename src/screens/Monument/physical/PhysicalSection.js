@@ -19,7 +19,7 @@ export function PhysicalSection({ monumentId }) {
       title="Physical"
       icon="ruler"
       accessory={
-        <AppText variant="helper" color="textMuted">
+        <AppText variant="helper" color="textMuted" maxFontSizeMultiplier={1.3}>
           Sizes in cm
         </AppText>
       }
