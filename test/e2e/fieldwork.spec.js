@@ -1,17 +1,18 @@
-import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
-import { read, utils } from 'xlsx';
-import { createCatalog, test } from './fixtures.js';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-const getInput = (page, name) => page.getByRole('textbox', { name, exact: true });
-const goBack = (page) => page.getByRole('button', { name: /back$/i }).click();
+import {
+  addFirstPhoto,
+  createCatalog,
+  exportRows,
+  getButton,
+  getInput,
+  goBack,
+  test,
+} from './fixtures.js';
 
 async function addMonumentWithPhoto(page) {
   await createCatalog(page, 'Old Hill');
   await getButton(page, 'Add monument').click();
-  await getButton(page, 'Take photo').click();
-  await getButton(page, 'Photo 1, main').waitFor();
+  await addFirstPhoto(page);
 }
 
 async function addPerson(page) {
@@ -27,16 +28,6 @@ async function transcribeEpitaph(page) {
   await getInput(page, 'Line 1').press('Enter');
   await getInput(page, 'Line 2').fill('משה בן יצחק');
   await goBack(page);
-}
-
-async function exportRows(page) {
-  await getButton(page, 'Export to Excel').click();
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getButton(page, 'Create file').click(),
-  ]);
-  const { Sheets, SheetNames } = read(await readFile(await download.path()));
-  return utils.sheet_to_json(Sheets[SheetNames[0]]);
 }
 
 test('a stone goes from the empty app to a workbook', async ({ page }) => {
