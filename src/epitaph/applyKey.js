@@ -1,5 +1,5 @@
 import { applyCompletion } from './completion.js';
-import { deleteBackward, insertText, splitLine } from './lineEditing.js';
+import { deleteBackward, insertText, startNextLine } from './lineEditing.js';
 import { applyBrackets, attachMark } from './markEditing.js';
 
 const OPERATIONS_BY_KEY_TYPE = {
@@ -9,7 +9,7 @@ const OPERATIONS_BY_KEY_TYPE = {
   brackets: (buffer, key) => applyBrackets(buffer, key.siglum),
   completion: applyCompletion,
   backspace: deleteBackward,
-  enter: splitLine,
+  enter: startNextLine,
 };
 
 /** Applies a toolbar key to `buffer`. Returns null when a mark has no letter to attach to. */

@@ -6,6 +6,7 @@ import { BRACKETS } from './sigla.js';
 
 const LINE_SEPARATOR = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
 const EMPTY_PAIRS = Object.values(BRACKETS).map(({ open, close }) => open + close);
+const CLOSING_BRACKETS = Object.values(BRACKETS).map(({ close }) => close);
 const POINTED_PRESENTATION_FORM = /[\uFB1D-\uFB4E]/;
 
 export function createCaret(lineIndex, offset) {
@@ -77,6 +78,16 @@ export function insertText(buffer, text) {
 
 export function splitLine(buffer) {
   return insertText(buffer, '\n');
+}
+
+/** `splitLine`, except that closing brackets which end the line stay on it. */
+export function startNextLine(buffer) {
+  const { before, selected, after } = splitAtSelection(buffer);
+  const isBeforeClosingBrackets =
+    after !== '' && [...after].every((character) => CLOSING_BRACKETS.includes(character));
+  if (selected !== '' || !isBeforeClosingBrackets) return splitLine(buffer);
+  const text = buffer.selection.isAfterAddedSpace ? before.slice(0, -1) : before;
+  return replaceLine(buffer, `${text}${after}\n`, '');
 }
 
 export function joinWithPreviousLine(buffer) {

@@ -7,6 +7,7 @@ import {
   insertText,
   joinWithPreviousLine,
   splitLine,
+  startNextLine,
 } from '../../../src/epitaph/lineEditing.js';
 import { runOperation } from './bufferNotation.js';
 
@@ -35,6 +36,8 @@ test.each([
 test.each([
   ['splitLine splits at the caret', splitLine, 'ab‸cd', 'ab\n‸cd'],
   ['splitLine keeps a typed space', splitLine, 'ab ‸', 'ab \n‸'],
+  ['startNextLine leaves closing brackets on their line', startNextLine, '[a(b‸)]', '[a(b)]\n‸'],
+  ['startNextLine splits before other text', startNextLine, '[a‸]b', '[a\n‸]b'],
   ['joinWithPreviousLine puts the caret at the joint', joinWithPreviousLine, 'ab\nc‸d', 'ab‸cd'],
   ['joinWithPreviousLine leaves the first line', joinWithPreviousLine, 'a‸b\nc', 'a‸b\nc'],
   ['insertLineAbove moves to the new line', insertLineAbove, 'a\nb‸', 'a\n‸\nb'],
