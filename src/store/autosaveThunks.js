@@ -20,10 +20,11 @@ export const requireSavedEdits = () => async (dispatch, getState) => {
 
 /**
  * Runs `task(services)`, which deletes or replaces monuments in SQLite, and then drops the loaded
- * records for which `isAffected(monument)` is true, with their pending edits.
+ * records for which `isAffected(monument)` is true, with their pending edits. It counts as
+ * `changeCount` changes, by default one, toward the next snapshot.
  */
 export const overwriteRecords =
-  (task, isAffected = () => true) =>
+  (task, { isAffected = () => true, changeCount } = {}) =>
   async (dispatch, getState, services) => {
     const result = await services.autosave.runExclusively(async () => {
       const taskResult = await task(services);
@@ -32,6 +33,6 @@ export const overwriteRecords =
       return taskResult;
     });
     await purgePhotoFiles(services);
-    dispatch(dataChanged());
+    dispatch(dataChanged(changeCount));
     return result;
   };

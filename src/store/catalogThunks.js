@@ -37,5 +37,5 @@ export const updateCatalog =
 export const removeCatalog = (catalogId) =>
   overwriteRecords(
     ({ database }) => database.write((connection) => deleteCatalog(connection, catalogId)),
-    (monument) => monument.catalogId === catalogId,
+    { isAffected: (monument) => monument.catalogId === catalogId },
   );

@@ -14,9 +14,9 @@ export const changesSlice = createSlice({
   name: 'changes',
   initialState: { revision: 0, changeCount: 0, runKey: null },
   reducers: {
-    dataChanged(state) {
+    dataChanged(state, { payload: changeCount = 1 }) {
       state.revision += 1;
-      state.changeCount += 1;
+      state.changeCount += changeCount;
       state.runKey = null;
     },
   },

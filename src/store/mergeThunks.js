@@ -26,7 +26,10 @@ export const importCatalog =
       await dispatch(
         overwriteRecords(
           () => commitImport(services, plan, prepared, scaleProgress(taskOptions, photoShare, 1)),
-          (monument) => monument.catalogId === prepared.catalog.id,
+          {
+            isAffected: (monument) => monument.catalogId === prepared.catalog.id,
+            changeCount: 1 + prepared.report.newCount + prepared.report.updatedCount,
+          },
         ),
       );
     }

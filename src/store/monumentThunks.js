@@ -95,5 +95,5 @@ export const removeMonument = (monument) =>
       database.write((connection) =>
         deleteMonument(connection, monument, new Date(clock.now()).toISOString()),
       ),
-    ({ id }) => id === monument.id,
+    { isAffected: ({ id }) => id === monument.id },
   );

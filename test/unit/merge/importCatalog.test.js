@@ -2,6 +2,7 @@ import { countMonumentsChangedSince } from '../../../src/database/datasetReposit
 import { getDataVersion } from '../../../src/database/settingsRepository.js';
 import { saveSnippets } from '../../../src/database/snippetRepository.js';
 import { SNIPPET_DEFAULTS } from '../../../src/models/entities.js';
+import { selectChangeCount } from '../../../src/store/changesSlice.js';
 import { importCatalog } from '../../../src/store/mergeThunks.js';
 import { monumentChanged } from '../../../src/store/monumentsSlice.js';
 import { openMonument } from '../../../src/store/monumentThunks.js';
@@ -249,4 +250,10 @@ test.each([0.1, 0.5, 0.9])('cancelling at %d of the import leaves nothing', asyn
     .dispatch(importCatalog(plan, new Map(), { signal: controller.signal, onProgress }))
     .catch(() => {});
   expect(readCompleteState(device.services)).toEqual(expectedState);
+});
+
+test('the catalog and each imported monument count toward the next snapshot', async () => {
+  const countBefore = selectChangeCount(device.store.getState());
+  await importFile(device, file, { choose: takeIncoming });
+  expect(selectChangeCount(device.store.getState()) - countBefore).toBe(3);
 });
