@@ -79,6 +79,6 @@ export const REFUSAL_MESSAGES = {
   TOO_MANY_MONUMENTS: ({ monumentCount }) =>
     `This file has ${formatInteger(monumentCount)} monuments. A device holds up to ${formatInteger(MAX_MONUMENTS_PER_DEVICE)}.`,
   CATALOG_TOO_LARGE: ({ catalogName }) =>
-    `“${catalogName}” has more than ${formatInteger(MAX_MONUMENTS_PER_CATALOG)} monuments, which is the limit for a catalog.`,
+    `The catalog “${catalogName}” has more than ${formatInteger(MAX_MONUMENTS_PER_CATALOG)} monuments, which is the limit.`,
   STORAGE_FULL: describeShortage,
 };

@@ -7,7 +7,8 @@ import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
 
-const MIN_BODY_WIDTH = 200;
+// The widths, at the default text size, that the text keeps beside one action.
+const MIN_BODY_WIDTHS = { plain: 200, titled: 250 };
 
 const DEFAULT_ICONS = {
   success: 'check-circle-outline',
@@ -18,17 +19,28 @@ const DEFAULT_ICONS = {
 
 /**
  * A tinted notice with a `title`, a `message` or both. `actions` are `{ title, onPress }`; they
- * stand beside the text when there is room and below it otherwise.
+ * stand beside the text when there is room and below it otherwise. A warning or an error is always
+ * announced, and another tone when `isAnnounced`.
  */
-export function Banner({ tone = 'info', icon, title, message, actions = [], style }) {
+export function Banner({
+  tone = 'info',
+  icon,
+  title,
+  message,
+  actions = [],
+  isAnnounced = false,
+  style,
+}) {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const minBodyWidth =
+    MIN_BODY_WIDTHS[title ? 'titled' : 'plain'] * fontScale * Math.max(1, actions.length);
   const { text: toneColor, surface } = TONES[tone];
   const isAlert = tone === 'danger' || tone === 'warning';
-  useAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : null);
+  useAnnouncement(isAlert || isAnnounced ? [title, message].filter(Boolean).join('. ') : null);
   return (
     <View style={[styles.banner, { backgroundColor: colors[surface] }, style]}>
-      <View style={[styles.body, { flexBasis: MIN_BODY_WIDTH * fontScale }]}>
+      <View style={[styles.body, { flexBasis: minBodyWidth }]}>
         <View style={[styles.icon, { height: textVariants.helper.lineHeight * fontScale }]}>
           <Icon name={icon ?? DEFAULT_ICONS[tone]} size={20} color={toneColor} />
         </View>
@@ -81,7 +93,13 @@ const styles = StyleSheet.create({
   },
   icon: { justifyContent: 'center' },
   texts: { flex: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, justifyContent: 'flex-end' },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    justifyContent: 'flex-end',
+    marginLeft: -spacing.sm,
+  },
   action: {
     justifyContent: 'center',
     minWidth: touchTargets.minimum,

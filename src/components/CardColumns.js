@@ -16,4 +16,7 @@ export function CardColumns({ children }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { columnGap: spacing.md }, column: { gap: spacing.md } });
+const styles = StyleSheet.create({
+  row: { columnGap: spacing.md },
+  column: { flexGrow: 1, gap: spacing.md },
+});

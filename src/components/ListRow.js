@@ -59,10 +59,10 @@ export function Divider() {
 }
 
 /** A card of rows with a divider between them. */
-export function ListCard({ children, ...props }) {
+export function ListCard({ style, children, ...props }) {
   const styles = useStyles();
   return (
-    <Card style={styles.card} {...props}>
+    <Card style={[styles.card, style]} {...props}>
       {Children.toArray(children).map((child, index) => (
         <Fragment key={child.key}>
           {index > 0 && <Divider />}

@@ -26,7 +26,6 @@ export function SegmentedControl({ label, options, value, onChange, isDisabled, 
           >
             <AppText
               variant="label"
-              weight={isSelected ? 'bold' : 'medium'}
               color={isSelected ? 'text' : 'textMuted'}
               maxFontSizeMultiplier={1.5}
               style={styles.title}

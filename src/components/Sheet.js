@@ -79,6 +79,10 @@ const useStyles = createStylesHook((colors) => ({
     width: '100%',
     maxWidth: SHEET_MAX_WIDTH,
     overflow: 'hidden',
+    // In the dark theme the scrim alone does not set the sheet apart.
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,

@@ -6,6 +6,8 @@ import { Button } from './Button.js';
 import { getErrorMessage } from './getErrorMessage.js';
 import { StatusHeading } from './StatusHeading.js';
 
+const READ_FAILURE_MESSAGE = 'If this keeps happening, close Lapidarium and open it again.';
+
 /** Fills its parent. Without `icon` it shows the illustration. `action` is `{ title, onPress }`. */
 export function EmptyState({ action, ...headingProps }) {
   return (
@@ -33,7 +35,7 @@ export function ErrorState({ title, error, onRetry }) {
       icon="alert-circle-outline"
       tone="danger"
       title={title}
-      message={getErrorMessage(error)}
+      message={getErrorMessage(error, {}, READ_FAILURE_MESSAGE)}
       action={onRetry && { title: 'Try again', onPress: onRetry }}
     />
   );

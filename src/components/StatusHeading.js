@@ -7,6 +7,7 @@ import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { StonesIllustration } from './StonesIllustration.js';
 
+const TEXT_MIN_WIDTH = 220;
 const TEXT_MAX_WIDTH = 380;
 
 /**
@@ -26,7 +27,13 @@ export function StatusHeading({ icon, tone = 'accent', title, message, children 
       ) : (
         <StonesIllustration />
       )}
-      <View style={[styles.texts, { maxWidth: TEXT_MAX_WIDTH * fontScale }]}>
+      <View
+        style={[
+          styles.texts,
+          { maxWidth: TEXT_MAX_WIDTH * fontScale },
+          isPhoneLandscape && { flexGrow: 1, flexBasis: TEXT_MIN_WIDTH * fontScale },
+        ]}
+      >
         <AppText role="heading" variant="heading" style={styles.text}>
           {title}
         </AppText>
@@ -44,7 +51,7 @@ export function StatusHeading({ icon, tone = 'accent', title, message, children 
 const styles = StyleSheet.create({
   heading: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
   column: { gap: spacing.lg, paddingVertical: spacing.lg },
-  row: { flexDirection: 'row', gap: spacing.xxl },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.lg },
   circle: { padding: spacing.xl, borderRadius: radii.pill },
   texts: { flexShrink: 1, gap: spacing.sm },
   text: { textAlign: 'center' },

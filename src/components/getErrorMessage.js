@@ -21,9 +21,9 @@ const FALLBACK_MESSAGE = 'That did not work. Try again.';
 
 /**
  * Returns the user's words for `error`. `messages` maps further codes to a text or to a function
- * of `error.details`, and takes precedence.
+ * of `error.details`, and takes precedence. `fallbackMessage` is for any other code.
  */
-export function getErrorMessage(error, messages = {}) {
-  const message = messages[error.code] ?? COMMON_MESSAGES[error.code] ?? FALLBACK_MESSAGE;
+export function getErrorMessage(error, messages = {}, fallbackMessage = FALLBACK_MESSAGE) {
+  const message = messages[error.code] ?? COMMON_MESSAGES[error.code] ?? fallbackMessage;
   return typeof message === 'function' ? message(error.details) : message;
 }

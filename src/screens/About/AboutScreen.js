@@ -1,12 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import packageJson from '../../../package.json';
 import { AppText } from '../../components/AppText.js';
 import { FormScrollView } from '../../components/FormScrollView.js';
 import { ListCard, ListRow } from '../../components/ListRow.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
-import { StonesIllustration } from '../../components/StonesIllustration.js';
-import { spacing } from '../../theme/tokens.js';
+import { StatusHeading } from '../../components/StatusHeading.js';
 import { LicenseList } from './LicenseList.js';
 
 const PRIVACY_FACTS = [
@@ -34,18 +33,14 @@ export function AboutScreen() {
     <Screen>
       <ScreenHeader title="About" />
       <FormScrollView>
-        <View style={styles.identity}>
-          <StonesIllustration />
-          <AppText role="heading" variant="title">
-            Lapidarium
-          </AppText>
-          <AppText color="textMuted" style={styles.tagline}>
-            A field catalog for cemetery monuments
-          </AppText>
-          <AppText variant="helper" color="textMuted" selectable>
-            {`Version ${packageJson.version}`}
-          </AppText>
-        </View>
+        <StatusHeading title="Lapidarium" message="A field catalog for cemetery monuments">
+          <AppText
+            variant="helper"
+            color="textMuted"
+            selectable
+            style={styles.version}
+          >{`Version ${packageJson.version}`}</AppText>
+        </StatusHeading>
         <ListCard>
           {PRIVACY_FACTS.map((fact) => (
             <ListRow key={fact.title} {...fact} />
@@ -58,6 +53,5 @@ export function AboutScreen() {
 }
 
 const styles = StyleSheet.create({
-  identity: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
-  tagline: { textAlign: 'center' },
+  version: { textAlign: 'center' },
 });

@@ -5,7 +5,6 @@ import { ButtonRow } from '../../components/ButtonRow.js';
 import { ErrorBanner } from '../../components/ErrorBanner.js';
 import { IconButton } from '../../components/IconButton.js';
 import { BottomBar } from '../../components/Screen.js';
-import { useAddMonument } from '../../hooks/useAddMonument.js';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible.js';
 import { ROUTES } from '../../navigation/routes.js';
 import { spacing } from '../../theme/tokens.js';
@@ -15,9 +14,9 @@ import { useCatalogLayout } from './useCatalogLayout.js';
 const MIN_TITLES_WIDTH = 310;
 const MIN_ICONS_WIDTH = 380;
 
-export function CatalogActions({ catalogId }) {
+/** `addMonument` is the result of `useAddMonument`, kept by the screen as a rotation remounts this. */
+export function CatalogActions({ catalogId, addMonument }) {
   const navigation = useNavigation();
-  const addMonument = useAddMonument();
   const { fontScale } = useWindowDimensions();
   const scaledWidth = useCatalogLayout().controlsWidth / fontScale;
   // Above the keyboard, the search results need this room.

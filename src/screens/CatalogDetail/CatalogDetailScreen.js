@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { EmptyState, ErrorState, LoadingState } from '../../components/StateViews.js';
+import { useAddMonument } from '../../hooks/useAddMonument.js';
 import { useWarmLocation } from '../../hooks/useWarmLocation.js';
 import { ROUTES } from '../../navigation/routes.js';
 import { EMPTY_FILTER, isFilterActive } from '../../search/monumentFilter.js';
@@ -27,6 +28,7 @@ export function CatalogDetailScreen({ navigation, route }) {
   const isEmpty = totalCounts?.all === 0;
   // A filter that outlived the last monument would hide the next one.
   if (isEmpty && filter !== EMPTY_FILTER) setFilter(EMPTY_FILTER);
+  const addMonument = useAddMonument();
   useWarmLocation();
 
   const openMonument = useCallback(
@@ -79,7 +81,10 @@ export function CatalogDetailScreen({ navigation, route }) {
   );
 
   return (
-    <CatalogFrame toolbar={toolbar} actions={<CatalogActions catalogId={catalogId} />}>
+    <CatalogFrame
+      toolbar={toolbar}
+      actions={<CatalogActions catalogId={catalogId} addMonument={addMonument} />}
+    >
       <CatalogHeader
         catalogId={catalogId}
         name={catalog?.name ?? ''}

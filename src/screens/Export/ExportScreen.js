@@ -36,7 +36,7 @@ export function ExportScreen({ route }) {
   const notice = query.data && FORMAT_OPTIONS[options.format].getNotice(query.data.counts);
 
   const footer = query.data && (
-    <BottomBar notice={notice && <Banner message={notice.message} />}>
+    <BottomBar notice={notice && <Banner isAnnounced message={notice.message} />}>
       {task.isRunning ? (
         <TaskProgress title="Creating the file…" task={task} />
       ) : (

@@ -1,10 +1,11 @@
+import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon.js';
 import { ListCard, ListRow } from '../../components/ListRow.js';
 import { FORMAT_OPTIONS } from './formatOptions.js';
 
 export function FormatList({ value, counts, onChange }) {
   return (
-    <ListCard role="radiogroup" aria-label="File format">
+    <ListCard role="radiogroup" aria-label="File format" style={styles.card}>
       {Object.entries(FORMAT_OPTIONS).map(([format, { icon, title, getSubtitle }]) => (
         <ListRow
           key={format}
@@ -26,3 +27,5 @@ export function FormatList({ value, counts, onChange }) {
     </ListCard>
   );
 }
+
+const styles = StyleSheet.create({ card: { flexGrow: 1, justifyContent: 'space-evenly' } });

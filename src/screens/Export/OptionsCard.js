@@ -4,6 +4,7 @@ import { Field } from '../../components/Field.js';
 import { PickListField } from '../../components/PickList.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { SwitchRow } from '../../components/SwitchRow.js';
+import { useIsNarrow } from '../../hooks/useIsNarrow.js';
 import { formatInteger } from '../../models/formatQuantities.js';
 import { spacing } from '../../theme/tokens.js';
 import { FORMAT_OPTIONS } from './formatOptions.js';
@@ -11,10 +12,15 @@ import { FORMAT_OPTIONS } from './formatOptions.js';
 // A choice that the format fixes is dimmed rather than hidden, so that the list below stays put.
 export function OptionsCard({ catalogs, counts, options, onChange }) {
   const { hasRowMode, hasPhotoNamesOption } = FORMAT_OPTIONS[options.format];
+  const isNarrow = useIsNarrow();
   const rowModeOptions = [
-    { value: 'monument', label: `Monument · ${formatInteger(counts.monumentCount)}` },
-    { value: 'person', label: `Person · ${formatInteger(counts.personRowCount)}` },
-  ];
+    { value: 'monument', texts: ['Monument', formatInteger(counts.monumentCount)] },
+    { value: 'person', texts: ['Person', formatInteger(counts.personRowCount)] },
+  ].map(({ value, texts }) => ({
+    value,
+    label: texts.join(' · '),
+    title: texts.join(isNarrow ? '\n' : ' · '),
+  }));
   return (
     <Card style={styles.card}>
       <PickListField
@@ -43,5 +49,5 @@ export function OptionsCard({ catalogs, counts, options, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: spacing.xs },
+  card: { flexGrow: 1, paddingBottom: spacing.xs },
 });

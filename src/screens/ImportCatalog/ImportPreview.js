@@ -1,6 +1,7 @@
 import { AppText } from '../../components/AppText.js';
 import { Banner } from '../../components/Banner.js';
 import { Card } from '../../components/Card.js';
+import { CardColumns } from '../../components/CardColumns.js';
 import { ErrorBanner } from '../../components/ErrorBanner.js';
 import { FormScrollView } from '../../components/FormScrollView.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
@@ -23,7 +24,7 @@ function SecondCopyBanner({ opened, selection, onChange }) {
     <Banner
       tone="warning"
       title="This makes a second copy"
-      message={`“${name}” already has ${formatCount(sharedCount, 'monument')} from this file.`}
+      message={`Your catalog “${name}” already has ${formatCount(sharedCount, 'monument')} from this file.`}
       actions={[{ title: 'Import there', onPress: () => onChange({ ...selection, targetId }) }]}
     />
   );
@@ -35,24 +36,31 @@ export function ImportPreview({ planning, ...selectionProps }) {
   const retry = () => selectionProps.onChange(selectionProps.selection);
   const isLimitError = ['CATALOG_LIMIT', 'DEVICE_LIMIT'].includes(error?.code);
   return (
-    <FormScrollView>
-      <SelectionCard
-        {...selectionProps}
-        newCatalogName={plan?.isNewCatalog ? plan.localCatalog.name : null}
-      />
-      <SecondCopyBanner {...selectionProps} />
-      <ErrorBanner
-        error={error}
-        messages={IMPORT_MESSAGES}
-        actions={isLimitError ? [] : [{ title: 'Try again', onPress: retry }]}
-      />
-      {plan && <PlanSummary plan={plan} />}
-      {!plan && !error && (
-        <Card>
-          <AppText variant="label">{COMPARING_TITLE}</AppText>
-          <ProgressBar fraction={progress} label={COMPARING_TITLE} />
-        </Card>
-      )}
+    <FormScrollView isWide>
+      <CardColumns>
+        <>
+          <SelectionCard
+            {...selectionProps}
+            newCatalogName={plan?.isNewCatalog ? plan.localCatalog.name : null}
+          />
+          <SecondCopyBanner {...selectionProps} />
+        </>
+        <>
+          {' '}
+          <ErrorBanner
+            error={error}
+            messages={IMPORT_MESSAGES}
+            actions={isLimitError ? [] : [{ title: 'Try again', onPress: retry }]}
+          />
+          {plan && <PlanSummary plan={plan} />}
+          {!plan && !error && (
+            <Card>
+              <AppText variant="label">{COMPARING_TITLE}</AppText>
+              <ProgressBar fraction={progress} label={COMPARING_TITLE} />
+            </Card>
+          )}
+        </>
+      </CardColumns>
     </FormScrollView>
   );
 }

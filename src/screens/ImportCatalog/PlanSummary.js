@@ -38,8 +38,9 @@ export function PlanSummary({ plan }) {
       {!plan.hasChanges && (
         <Banner
           tone="success"
+          isAnnounced
           title="Nothing to import"
-          message={`“${plan.localCatalog.name}” already has all of this work.`}
+          message={`All of this work is already in “${plan.localCatalog.name}”.`}
         />
       )}
       <CountRows rows={listRows(plan)} />

@@ -77,7 +77,7 @@ export function ResultStep({ report }) {
           message={
             hasChanges
               ? `The work is now in “${catalog.name}”.`
-              : `“${catalog.name}” stays as it was.`
+              : `The catalog “${catalog.name}” stays as it was.`
           }
         />
         <PhotoProblemBanner

@@ -65,7 +65,7 @@ export function ConfirmStep({ source, task, onCancel }) {
               message={
                 isDeviceEmpty
                   ? 'This device has no catalogs yet.'
-                  : 'What is on this device now is kept, with its photos, so you can undo this in Settings.'
+                  : 'A copy of your current data is kept, with its photos, so you can undo this in Settings.'
               }
             />
             <Card

@@ -104,6 +104,6 @@ test('a rendering error shows a screen with a way back', async () => {
   expectText('This screen could not be shown');
   list.mockRestore();
   consoleError.mockRestore();
-  await press('Back to catalogs');
+  await press('Go to catalogs');
   expectText('Old Hill');
 });

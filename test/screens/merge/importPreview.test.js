@@ -50,7 +50,9 @@ describe('the preview', () => {
   test('warns before a second copy', async () => {
     await launchInPreview([{ number: 1 }], [{ number: 1 }]);
     await pickOption('Import into', 'A new catalog');
-    expect(screen.getByText('“Old Hill” already has 1 monument from this file.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Your catalog “Old Hill” already has 1 monument from this file.'),
+    ).toBeOnTheScreen();
   });
 
   test('releases the picked file when the user leaves', async () => {

@@ -108,6 +108,7 @@ export function SitePlan({
         <ErrorBanner error={locateUser.error} />
         {hasAskedForPosition && !fix && (
           <Banner
+            isAnnounced
             message={isPermitted ? WAITING_MESSAGE : DENIED_MESSAGE}
             actions={[{ title: 'Dismiss', onPress: () => setHasAskedForPosition(false) }]}
           />

@@ -3,7 +3,6 @@ import { Banner } from '../../../components/Banner.js';
 import { ErrorBanner } from '../../../components/ErrorBanner.js';
 import { SAVE_ERROR_MESSAGES } from '../../../components/FileResult.js';
 import { PhotoProblemBanner } from '../../../components/PhotoProblemBanner.js';
-import { useAnnouncement } from '../../../hooks/useAnnouncement.js';
 import { formatByteSize, formatCount } from '../../../models/formatQuantities.js';
 
 /** The failure of the backup that `request` asked for, with the ways to get one all the same. */
@@ -43,11 +42,11 @@ export function BackupReport({ report }) {
   const photos = includesPhotos
     ? ` and ${formatCount(report.photoCount, 'photo')}`
     : ', without photos';
-  useAnnouncement(title);
   return (
     <>
       <Banner
         tone="success"
+        isAnnounced
         title={title}
         message={formatCount(report.monumentCount, 'monument') + photos}
       />
@@ -64,8 +63,8 @@ export function BackupReport({ report }) {
 }
 
 export function SaveOutcome({ directoryName, error }) {
-  const message = directoryName === null ? null : `Saved to “${directoryName}”`;
-  useAnnouncement(message);
-  if (message !== null) return <Banner tone="success" title={message} />;
+  if (directoryName !== null) {
+    return <Banner tone="success" isAnnounced title={`Saved to “${directoryName}”`} />;
+  }
   return <ErrorBanner error={error} messages={SAVE_ERROR_MESSAGES} />;
 }
