@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { compareWithSuggestion } from '../dates/dateSuggestions.js';
 import { formatLongDate } from '../dates/formatPartialDate.js';
 import { addDirectionMark, getLineDirection } from '../epitaph/direction.js';
-import { radii, spacing, touchTargets } from '../theme/tokens.js';
+import { radii, spacing, textVariants, touchTargets } from '../theme/tokens.js';
 import { useTheme } from '../theme/useTheme.js';
 import { AppText } from './AppText.js';
 import { Button } from './Button.js';
@@ -32,6 +32,7 @@ export function DateSuggestionCard({
   onUse,
 }) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const comparison = compareWithSuggestion(storedDate, suggestion);
   const messages = [
     ...describeDifference(comparison, fieldLabel, storedDate),
@@ -60,7 +61,9 @@ export function DateSuggestionCard({
       ))}
       {messages.map((message) => (
         <View key={message} style={styles.message}>
-          <Icon name="alert-outline" size={18} color="warning" />
+          <View style={[styles.icon, { height: textVariants.helper.lineHeight * fontScale }]}>
+            <Icon name="alert-outline" size={18} color="warning" />
+          </View>
           <AppText variant="helper" style={styles.messageText}>
             {message}
           </AppText>
@@ -119,5 +122,6 @@ const styles = StyleSheet.create({
   choiceTexts: { flexGrow: 1, flexShrink: 1 },
   button: { minHeight: touchTargets.minimum, minWidth: 68, paddingHorizontal: spacing.md },
   message: { flexDirection: 'row', gap: spacing.sm },
+  icon: { justifyContent: 'center' },
   messageText: { flex: 1 },
 });
