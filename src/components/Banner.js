@@ -54,7 +54,7 @@ export function Banner({
         </View>
       </View>
       {actions.length > 0 && (
-        <View style={styles.actions}>
+        <View style={[styles.actions, actions.length > 1 && styles.widenedActions]}>
           {actions.map((action) => (
             <Touchable
               key={action.title}
@@ -98,8 +98,9 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     flexShrink: 1,
     justifyContent: 'flex-end',
-    marginLeft: -spacing.sm,
   },
+  // Two titles need the banner's padding to share a line on a small phone.
+  widenedActions: { marginLeft: -spacing.sm },
   action: {
     justifyContent: 'center',
     minWidth: touchTargets.minimum,

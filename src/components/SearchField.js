@@ -1,17 +1,16 @@
-import { StyleSheet } from 'react-native';
-import { useIsNarrow } from '../hooks/useIsNarrow.js';
-import { spacing } from '../theme/tokens.js';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { LARGE_FONT_SCALE, spacing } from '../theme/tokens.js';
 import { Icon } from './Icon.js';
 import { IconButton } from './IconButton.js';
 import { TextField } from './TextField.js';
 
 export function SearchField({ label, value, onChangeText, ...fieldProps }) {
-  const isNarrow = useIsNarrow();
+  const { fontScale } = useWindowDimensions();
   return (
     <TextField
       label={label}
       isLabelHidden
-      placeholder={isNarrow ? 'Search' : label}
+      placeholder={fontScale > LARGE_FONT_SCALE ? 'Search' : label}
       value={value}
       onChangeText={onChangeText}
       autoCapitalize="none"

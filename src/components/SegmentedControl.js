@@ -1,5 +1,5 @@
-import { View } from 'react-native';
-import { radii, spacing, touchTargets } from '../theme/tokens.js';
+import { useWindowDimensions, View } from 'react-native';
+import { LARGE_FONT_SCALE, radii, spacing, touchTargets } from '../theme/tokens.js';
 import { createStylesHook } from '../theme/useTheme.js';
 import { AppText } from './AppText.js';
 import { Touchable } from './Touchable.js';
@@ -9,6 +9,8 @@ const TRACK_PADDING = 3;
 /** `options` are `{ value, label, title? }`: `title`, when given, is shown in place of `label`. */
 export function SegmentedControl({ label, options, value, onChange, isDisabled, style }) {
   const styles = useStyles();
+  // Equal widths would break a long word at a large text size.
+  const flexBasis = useWindowDimensions().fontScale > LARGE_FONT_SCALE ? 'auto' : 0;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
@@ -22,7 +24,7 @@ export function SegmentedControl({ label, options, value, onChange, isDisabled, 
             isDisabled={isDisabled}
             hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, { flexBasis }, isSelected && styles.selected]}
           >
             <AppText
               variant="label"
@@ -47,7 +49,8 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surfaceMuted,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     justifyContent: 'center',
     minHeight: touchTargets.minimum - 2 * TRACK_PADDING,
     paddingHorizontal: spacing.xs - 1,

@@ -11,6 +11,9 @@ export const layout = {
   wideMaxWidth: 1200,
 };
 
+// Above this text size, text that fits at the default size needs another layout.
+export const LARGE_FONT_SCALE = 1.15;
+
 export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.4;
 

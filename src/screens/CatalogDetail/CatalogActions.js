@@ -10,7 +10,9 @@ import { ROUTES } from '../../navigation/routes.js';
 import { spacing } from '../../theme/tokens.js';
 import { useCatalogLayout } from './useCatalogLayout.js';
 
-// The widths, at the default text size, that one row needs for both titles, and for their icons too.
+// The widths, at the default text size, that one row needs for the whole of "Add monument", for
+// both titles, and for their icons too.
+const MIN_ADD_TITLE_WIDTH = 185;
 const MIN_TITLES_WIDTH = 310;
 const MIN_ICONS_WIDTH = 380;
 
@@ -29,7 +31,8 @@ export function CatalogActions({ catalogId, addMonument }) {
     onPress: () => navigation.navigate(ROUTES.export, { catalogId }),
   };
   const addButton = {
-    title: 'Add monument',
+    title: scaledWidth >= MIN_ADD_TITLE_WIDTH ? 'Add monument' : 'Add',
+    label: 'Add monument',
     icon: hasIcons ? 'plus' : undefined,
     variant: 'primary',
     onPress: () => addMonument.run(catalogId),

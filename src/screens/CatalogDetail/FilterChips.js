@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Chip } from '../../components/Chip.js';
 import { formatInteger } from '../../models/formatQuantities.js';
 import {
@@ -26,13 +26,15 @@ function listCategories(selectedCategory, counts) {
 /** `counts` is undefined while it loads. `showsSearch` stands in for a hidden search field. */
 export function FilterChips({ filter, counts, showsSearch, onChange }) {
   const scrollRef = useRef(null);
+  const { width } = useWindowDimensions();
   const [chipOffsets, setChipOffsets] = useState({});
   const selectedOffset = filter.category === 'all' ? 0 : (chipOffsets[filter.category] ?? 0);
 
-  // A filter chosen in the summary or on the plan can be beyond the edge of the screen.
+  // A filter chosen in the summary or on the plan can be beyond the edge of the screen, and
+  // so can any filter after a rotation.
   useEffect(() => {
     scrollRef.current.scrollTo({ x: Math.max(0, selectedOffset - SCROLL_MARGIN) });
-  }, [selectedOffset]);
+  }, [selectedOffset, width]);
 
   function handleChipLayout(category, offset) {
     setChipOffsets((current) => ({ ...current, [category]: offset }));

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHasTwoColumns } from '../../hooks/useHasTwoColumns.js';
 import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape.js';
-import { useIsTablet } from '../../hooks/useIsTablet.js';
 
 const SIDEBAR_MAX_WIDTH = 320;
 
@@ -13,7 +13,7 @@ export function useCatalogLayout() {
   const insets = useSafeAreaInsets();
   const width = useWindowDimensions().width - insets.left - insets.right;
   const hasSidebar = useIsPhoneLandscape();
-  const isWide = useIsTablet() && !hasSidebar;
+  const isWide = useHasTwoColumns() && !hasSidebar;
   const controlsWidth = hasSidebar ? Math.min(SIDEBAR_MAX_WIDTH, width / 2) : width;
   const contentWidth = hasSidebar ? width - controlsWidth : width;
   return { hasSidebar, isWide, controlsWidth, columnWidth: isWide ? width / 2 : contentWidth };

@@ -8,7 +8,7 @@ import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { EmptyState, QueryContent } from '../../components/StateViews.js';
 import { listCatalogSummaries } from '../../database/catalogRepository.js';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery.js';
-import { useIsTablet } from '../../hooks/useIsTablet.js';
+import { useHasTwoColumns } from '../../hooks/useHasTwoColumns.js';
 import { ROUTES } from '../../navigation/routes.js';
 import { spacing } from '../../theme/tokens.js';
 import { BackupReminder } from './BackupReminder.js';
@@ -17,7 +17,7 @@ import { CatalogSheets } from './CatalogSheets.js';
 
 export function CatalogsScreen({ navigation }) {
   const catalogsQuery = useDatabaseQuery(listCatalogSummaries);
-  const isTablet = useIsTablet();
+  const hasTwoColumns = useHasTwoColumns();
   // The catalog outlives its sheet, so that a closing sheet keeps its text.
   const [selectedCatalog, setSelectedCatalog] = useState(null);
   const [openSheet, setOpenSheet] = useState(null);
@@ -46,7 +46,7 @@ export function CatalogsScreen({ navigation }) {
         <BackupReminder />
         <View style={styles.grid}>
           {catalogs.map((catalog) => (
-            <View key={catalog.id} style={[styles.cell, isTablet && styles.halfCell]}>
+            <View key={catalog.id} style={[styles.cell, hasTwoColumns && styles.halfCell]}>
               <CatalogCard
                 catalog={catalog}
                 onOpen={() => navigation.navigate(ROUTES.catalogDetail, { catalogId: catalog.id })}

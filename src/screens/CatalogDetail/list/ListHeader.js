@@ -7,7 +7,7 @@ import { spacing, touchTargets } from '../../../theme/tokens.js';
 
 /** `resultCount` is undefined without a filter and while it loads. */
 export function ListHeader({ resultCount, isDescending, onToggleOrder }) {
-  const orderText = isDescending ? 'Highest first' : 'By number';
+  const orderText = isDescending ? 'From the highest number' : 'By number';
   const toggleTitle = isDescending ? 'Earliest first' : 'Latest first';
   return (
     <View style={styles.header}>
