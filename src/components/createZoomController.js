@@ -67,7 +67,8 @@ export function createZoomController(photoSize, onSwipe, { fillsWidth = false } 
     .onChange(({ changeX, changeY }) =>
       setTransform({ ...transform, x: transform.x + changeX, y: transform.y + changeY }),
     )
-    .onEnd(({ translationX, translationY }) => {
+    .onEnd(({ translationX, translationY }, isCompleted) => {
+      if (!isCompleted) return;
       const isSwipe = Math.abs(translationX) > Math.max(SWIPE_MIN_DISTANCE, Math.abs(translationY));
       if (isSwipe && transform.scale === 1 && !hasPinched) onSwipe(-Math.sign(translationX));
     });

@@ -7,17 +7,18 @@ import { FieldRow } from '../../components/Field.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
 import { BottomBar } from '../../components/Screen.js';
 import { TaskProgress } from '../../components/TaskProgress.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { formatCount, formatInteger } from '../../models/formatQuantities.js';
 import { spacing } from '../../theme/tokens.js';
 import { IMPORT_MESSAGES } from './importMessages.js';
 
 function ChoiceProgress({ choices }) {
   const totalCount = choices.chosenCount + choices.remainingCount;
+  const progressText = `${formatInteger(choices.chosenCount)} of ${formatInteger(totalCount)} chosen`;
+  useAnnouncement(progressText);
   return (
     <View style={styles.progress}>
-      <AppText variant="label" aria-live="polite">
-        {`${formatInteger(choices.chosenCount)} of ${formatInteger(totalCount)} chosen`}
-      </AppText>
+      <AppText variant="label">{progressText}</AppText>
       <ProgressBar fraction={choices.chosenCount / totalCount} label="Differences chosen" />
     </View>
   );

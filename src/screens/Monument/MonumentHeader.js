@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { ConfirmSheet } from '../../components/ConfirmSheet.js';
-import { MenuButton } from '../../components/MenuButton.js';
 import { SaveStatus } from '../../components/SaveStatus.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { selectMonumentField, selectRecord } from '../../store/monumentSelectors.js';
@@ -19,7 +18,8 @@ export function MonumentHeader({ monumentId }) {
   // The record outlives its deletion here, so that the closing sheet keeps its text.
   const [recordToDelete, setRecordToDelete] = useState(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const title = number === undefined ? 'Monument' : `Monument ${number}`;
+  const isLoaded = number !== undefined;
+  const title = isLoaded ? `Monument ${number}` : 'Monument';
 
   function confirmDeletion() {
     setRecordToDelete(selectRecord(store.getState(), monumentId));
@@ -36,14 +36,12 @@ export function MonumentHeader({ monumentId }) {
     isDestructive: true,
     onPress: confirmDeletion,
   };
+  const menu = { label: 'Monument options', title, actions: [deleteAction] };
 
   return (
     <>
-      <ScreenHeader title={title} subtitle={<SaveStatus />}>
-        {number !== undefined && <EpitaphButton monumentId={monumentId} />}
-        {number !== undefined && (
-          <MenuButton label="Monument options" title={title} actions={[deleteAction]} />
-        )}
+      <ScreenHeader title={title} subtitle={<SaveStatus />} menu={isLoaded ? menu : undefined}>
+        {isLoaded && <EpitaphButton monumentId={monumentId} />}
       </ScreenHeader>
       {recordToDelete && (
         <ConfirmSheet

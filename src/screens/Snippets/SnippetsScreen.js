@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { FieldRow } from '../../components/Field.js';
-import { MenuButton } from '../../components/MenuButton.js';
 import { BottomBar, Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { SearchField } from '../../components/SearchField.js';
@@ -92,9 +91,10 @@ export function SnippetsScreen({ navigation, route }) {
         </BottomBar>
       }
     >
-      <ScreenHeader title="Snippets">
-        <MenuButton label="Snippet options" title="Snippets" actions={[restoreAction]} />
-      </ScreenHeader>
+      <ScreenHeader
+        title="Snippets"
+        menu={{ label: 'Snippet options', title: 'Snippets', actions: [restoreAction] }}
+      />
       <View style={styles.column}>
         <View style={styles.controls}>
           <FieldRow minChildWidth={260}>
