@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { useDelayedError } from '../hooks/useDelayedError.js';
+import { useRejectedInputReport } from '../hooks/useRejectedInputReport.js';
 import { TextField } from './TextField.js';
 
 function formatValue(value) {
@@ -30,6 +31,9 @@ export function ValidatedField({
   const latestTextRef = useRef(null);
   const isEditingRef = useRef(false);
   const [error, showErrorNow] = useDelayedError(draft?.error, draft?.text);
+  useRejectedInputReport(
+    draft?.error && draft.text !== '' ? `${fieldProps.label}: ${draft.text}` : null,
+  );
 
   // A value that was set elsewhere replaces the draft.
   if (draft !== null && !draft.isValidating && draft.value !== value) setDraft(null);

@@ -45,7 +45,7 @@ test('4. Denied location', async () => {
 
   await press('Add monument');
   expect(screen.getByText('Location is not allowed')).toBeOnTheScreen();
-  expect(screen.getByText('No position recorded')).toBeOnTheScreen();
+  expect(screen.getByText('No location recorded')).toBeOnTheScreen();
 
   await press('Enter manually');
   await typeText('Longitude', '24');

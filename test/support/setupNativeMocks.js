@@ -1,5 +1,8 @@
 import 'react-native-gesture-handler/jestSetup.js';
 
+// React Native sets this at start-up, and libraries read it to choose layout effects.
+globalThis.navigator = { product: 'ReactNative' };
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,

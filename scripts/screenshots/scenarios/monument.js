@@ -75,7 +75,7 @@ export const scenarios = {
     await addMonument(context, 'noFix');
     await page.getByText('Stay at the stone · 13 s').waitFor();
     await pressButton(page, 'Add next');
-    await page.getByText('Monument 13 has no position').waitFor();
+    await page.getByText('Monument 13 has no location').waitFor();
     await context.capture(undefined, LOCATION_VIEW);
   },
 
@@ -88,6 +88,8 @@ export const scenarios = {
     await page.getByLabel('Number').fill('5');
     await page.getByText('Number already used').waitFor();
     await capture('fields', { height: 1800 });
+    await pressButton(page, 'Add next');
+    await capture('leave');
   },
 
   async unsaved(context) {
@@ -107,7 +109,9 @@ export const scenarios = {
     const { page, capture } = context;
     await openCatalog(context);
     await page.getByRole('button', { name: /^Monument 2,/ }).click();
-    await pressButton(page, 'Clear position');
+    await pressButton(page, 'Clear location');
+    await capture('question');
+    await page.getByRole('button', { name: 'Clear location' }).last().click();
     await capture('notice', LOCATION_VIEW);
   },
 
@@ -123,6 +127,8 @@ export const scenarios = {
     await dev.setPosition({ lat: 49.8397, lon: 24.0297 });
     await page.getByRole('button', { name: /^Monument 2,/ }).click();
     await pressButton(page, 'Recapture');
+    await capture('question');
+    await pressButton(page, 'Replace location');
     await page.getByText(/from the other monuments$/).waitFor();
     await capture('notice', LOCATION_VIEW);
   },

@@ -35,7 +35,7 @@ export function createCatalogTable({ catalog, records, rowMode, exportedAt, miss
     ['Default script', SCRIPT_LABELS[catalog.defaultScript]],
     ['Notes', catalog.notes],
     ['Monuments', records.length],
-    ['With a position', records.filter(({ monument }) => monument.lat !== null).length],
+    ['With a location', records.filter(({ monument }) => monument.lat !== null).length],
     ['Transcribed', records.filter(({ epitaphBlocks }) => hasEpitaphText(epitaphBlocks)).length],
     ['Persons', sumOver(records, ({ persons }) => persons.length)],
     ['Photos', sumOver(records, ({ photos }) => photos.length)],

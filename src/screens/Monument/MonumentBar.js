@@ -30,7 +30,7 @@ function useAdjacentIds(monumentId, filter) {
 }
 
 /** "Add next" between the arrows. It leaves the room above an open keyboard to the form. */
-export function MonumentBar({ monumentId }) {
+export function MonumentBar({ monumentId, confirmLeaving }) {
   const navigation = useNavigation();
   const { filter, addedAt } = useRoute().params;
   const store = useStore();
@@ -58,7 +58,11 @@ export function MonumentBar({ monumentId }) {
         label={label}
         isOutlined
         isDisabled={!adjacentId}
-        onPress={() => navigation.navigate(ROUTES.monument, { monumentId: adjacentId, filter })}
+        onPress={() =>
+          confirmLeaving(() =>
+            navigation.navigate(ROUTES.monument, { monumentId: adjacentId, filter }),
+          )
+        }
       />
     );
   }
@@ -79,7 +83,7 @@ export function MonumentBar({ monumentId }) {
           icon="plus"
           variant="primary"
           isBusy={addition.isRunning}
-          onPress={addNextMonument}
+          onPress={() => confirmLeaving(addNextMonument)}
           style={styles.addButton}
         />
         {renderArrow('chevron-right', 'Next monument', nextId)}

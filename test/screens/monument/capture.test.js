@@ -106,13 +106,14 @@ test('reopening a monument starts no capture', async () => {
   await press('Back');
   await openMonument(1);
   await emitFix(services);
-  expect(screen.getByText('No position recorded')).toBeOnTheScreen();
+  expect(screen.getByText('No location recorded')).toBeOnTheScreen();
 });
 
 describe('Recapture', () => {
   test('replaces the position', async () => {
     const services = await launchInMonument([LOCATED]);
     await press('Recapture');
+    await press('Replace location');
     await emitFix(services, { lat: 50.2, lon: 25.2, accuracyM: 8 });
     expect(queryPositions(services)).toEqual([
       { lat: 50.2, lon: 25.2, accuracyM: 8, locationSource: 'gps' },
@@ -122,6 +123,7 @@ describe('Recapture', () => {
   test('keeps the old position when it fails', async () => {
     const services = await launchInMonument([LOCATED]);
     await press('Recapture');
+    await press('Replace location');
     await advanceTime(16_000);
     expect(queryPositions(services)).toEqual([LOCATED]);
   });
@@ -129,6 +131,7 @@ describe('Recapture', () => {
   test('can be taken back', async () => {
     const services = await launchInMonument([LOCATED]);
     await press('Recapture');
+    await press('Replace location');
     await emitFix(services, { lat: 50.2, accuracyM: 8 });
     await press('Restore');
     await emitFix(services, { lat: 50.3, accuracyM: 2 });
@@ -139,12 +142,25 @@ describe('Recapture', () => {
 
 test('clearing removes the whole position', async () => {
   const services = await launchInMonument([LOCATED]);
-  await press('Clear position');
+  await press('Clear location');
+  await press('Clear location');
   await advanceTime(SETTLE_DURATION_MS);
   expect(queryPositions(services)).toEqual([
     { lat: null, lon: null, accuracyM: null, locationSource: 'none' },
   ]);
 });
+
+test.each(['Recapture', 'Clear location'])(
+  '"%s" on a reopened monument changes nothing until it is confirmed',
+  async (buttonName) => {
+    const services = await launchInMonument([LOCATED]);
+    await press(buttonName);
+    await press('Cancel');
+    await emitFix(services, { lat: 50.2, accuracyM: 2 });
+    await advanceTime(SETTLE_DURATION_MS);
+    expect(queryPositions(services)).toEqual([LOCATED]);
+  },
+);
 
 describe('a fix far from the other monuments', () => {
   async function captureAtDesk() {

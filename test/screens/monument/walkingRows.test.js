@@ -60,7 +60,7 @@ describe('moving on during a capture', () => {
   }
 
   test.each([
-    [null, 'Monument 1 has no position'],
+    [null, 'Monument 1 has no location'],
     [{ accuracyM: 45 }, 'Monument 1 has low accuracy (45 m)'],
   ])('after the fix %j says "%s"', async (fix, expectedTitle) => {
     await addTwoMonuments(fix);
@@ -197,6 +197,7 @@ describe('the arrows', () => {
     await launchInMonument([{ number: 1 }, { number: 2 }]);
     await setText('Height', '1,2,3');
     await press('Next monument');
+    await press('Leave');
     expect(getInput('Height')).toHaveDisplayValue('');
   });
 });

@@ -179,7 +179,7 @@ test('the second sheet describes the catalog', async () => {
     Catalog: 'Old Hill',
     Location: 'Brody',
     Monuments: 2,
-    'With a position': 1,
+    'With a location': 1,
     Persons: 2,
   });
 });

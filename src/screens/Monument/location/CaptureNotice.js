@@ -6,7 +6,7 @@ import { formatAccuracy, isLowAccuracy } from '../../../location/positions.js';
 export function CaptureNotice({ capture, position, onEnterManually }) {
   const { system } = useServices();
   const settingsAction = { title: 'Open settings', onPress: system.openSettings };
-  const manualAction = { title: 'Enter position', onPress: onEnterManually };
+  const manualAction = { title: 'Enter location', onPress: onEnterManually };
 
   if (capture.status === 'denied') {
     return (
@@ -14,7 +14,7 @@ export function CaptureNotice({ capture, position, onEnterManually }) {
         tone="warning"
         icon="map-marker-off-outline"
         title="Location is not allowed"
-        message="Allow it in settings and tap Recapture, or enter the position manually."
+        message="Allow it in settings and tap Recapture, or enter the location manually."
         actions={[settingsAction, manualAction]}
       />
     );
@@ -25,7 +25,7 @@ export function CaptureNotice({ capture, position, onEnterManually }) {
         tone="warning"
         icon="map-marker-off-outline"
         title="Location is turned off"
-        message="Turn it on in this device’s settings and tap Recapture, or enter the position manually."
+        message="Turn it on in this device’s settings and tap Recapture, or enter the location manually."
       />
     );
   }
@@ -40,12 +40,12 @@ export function CaptureNotice({ capture, position, onEnterManually }) {
     );
   }
   if (capture.status === 'noFix') {
-    const keptText = position.lat === null ? '' : 'The earlier position is kept. ';
+    const keptText = position.lat === null ? '' : 'The earlier location is kept. ';
     return (
       <Banner
         tone="warning"
         title="No GPS signal"
-        message={`${keptText}Move under open sky and tap Recapture, or enter the position manually.`}
+        message={`${keptText}Move under open sky and tap Recapture, or enter the location manually.`}
       />
     );
   }

@@ -5,7 +5,12 @@ import { Banner } from '../../../components/Banner.js';
 import { Button } from '../../../components/Button.js';
 import { Card } from '../../../components/Card.js';
 import { FieldRow } from '../../../components/Field.js';
-import { formatCoordinates, getPosition, NO_POSITION } from '../../../location/positions.js';
+import {
+  formatCoordinates,
+  getPosition,
+  isLowAccuracy,
+  NO_POSITION,
+} from '../../../location/positions.js';
 import { selectRecord } from '../../../store/monumentSelectors.js';
 import { monumentChanged } from '../../../store/monumentsSlice.js';
 import { CaptureNotice } from './CaptureNotice.js';
@@ -13,6 +18,7 @@ import { ManualEntry } from './ManualEntry.js';
 import { OutlierNotice } from './OutlierNotice.js';
 import { AccuracyBadge, CaptureProgress, PositionSummary } from './PositionSummary.js';
 import { PreviousPositionNotice } from './PreviousPositionNotice.js';
+import { ReplacePositionSheet } from './ReplacePositionSheet.js';
 import { useCapture } from './useCapture.js';
 
 export function LocationSection({ monumentId }) {
@@ -21,7 +27,9 @@ export function LocationSection({ monumentId }) {
     (state) => getPosition(selectRecord(state, monumentId)?.monument ?? NO_POSITION),
     shallowEqual,
   );
-  const capture = useCapture(monumentId, useRoute().params.addedAt !== undefined);
+  const isJustAdded = useRoute().params.addedAt !== undefined;
+  const capture = useCapture(monumentId, isJustAdded);
+  const [question, setQuestion] = useState({ action: 'clear', isOpen: false });
   const [isEnteringManually, setIsEnteringManually] = useState(false);
   // The first position that the user replaced: a stray tap at a desk must not cost it.
   const [earlierPosition, setEarlierPosition] = useState(null);
@@ -52,6 +60,15 @@ export function LocationSection({ monumentId }) {
     setPosition(NO_POSITION);
   }
 
+  const actions = { recapture: recapturePosition, clear: clearPosition };
+
+  // The user may be far from a monument that was opened from the list.
+  function requestAction(action) {
+    const needsQuestion = !isJustAdded && hasPosition && !isLowAccuracy(position);
+    if (needsQuestion) setQuestion({ action, isOpen: true });
+    else actions[action]();
+  }
+
   function restorePosition() {
     setPosition(earlierPosition);
     setEarlierPosition(null);
@@ -70,7 +87,11 @@ export function LocationSection({ monumentId }) {
         <ManualEntry position={position} onChange={setPosition} />
       ) : (
         <>
-          <PositionSummary position={position} isSearching={isSearching} onClear={clearPosition} />
+          <PositionSummary
+            position={position}
+            isSearching={isSearching}
+            onClear={() => requestAction('clear')}
+          />
           {isSearching && <CaptureProgress remainingSeconds={capture.remainingSeconds} />}
           <CaptureNotice
             capture={capture}
@@ -85,18 +106,24 @@ export function LocationSection({ monumentId }) {
       {canRestore && (
         <Banner
           icon="history"
-          title="Earlier position"
+          title="Earlier location"
           message={formatCoordinates(earlierPosition)}
           actions={[{ title: 'Restore', onPress: restorePosition }]}
         />
       )}
       <FieldRow minChildWidth={140}>
-        <Button title="Recapture" onPress={recapturePosition} />
+        <Button title="Recapture" onPress={() => requestAction('recapture')} />
         <Button
           title={isEnteringManually ? 'Done' : 'Enter manually'}
           onPress={toggleManualEntry}
         />
       </FieldRow>
+      <ReplacePositionSheet
+        action={question.action}
+        isVisible={question.isOpen}
+        onConfirm={actions[question.action]}
+        onClose={() => setQuestion({ ...question, isOpen: false })}
+      />
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { AppText } from '../../../components/AppText.js';
 import { FieldRow } from '../../../components/Field.js';
 import { SIGNED_KEYBOARD_TYPE, TextField } from '../../../components/TextField.js';
 import { useDelayedError } from '../../../hooks/useDelayedError.js';
+import { useRejectedInputReport } from '../../../hooks/useRejectedInputReport.js';
 import { formatManualEntry, parseManualEntry } from '../../../location/parseManualEntry.js';
 import { flushEdits } from '../../../store/autosaveThunks.js';
 
@@ -40,6 +41,8 @@ export function ManualEntry({ position, onChange }) {
   const [edit, setEdit] = useState(null);
   const entry = parseManualEntry(texts);
   const pairTexts = entry.pair && formatManualEntry(entry.pair);
+  const typedText = Object.values(texts).filter(Boolean).join(', ');
+  useRejectedInputReport(entry.position === null ? `Location: ${typedText}` : null);
 
   function handleChangeText(axis, text) {
     const positionBefore = edit?.axis === axis ? edit.positionBefore : position;
@@ -72,7 +75,7 @@ export function ManualEntry({ position, onChange }) {
       </FieldRow>
       <AppText variant="helper" color="textMuted">
         {entry.position === null
-          ? 'The position changes once both are filled in correctly.'
+          ? 'The location changes once both are filled in correctly.'
           : 'Degrees, such as 49.8397. South and west take a minus. You can paste both at once.'}
       </AppText>
     </>

@@ -37,7 +37,7 @@ export function OutlierNotice({ monumentId, position, onClear }) {
       tone="warning"
       icon="map-marker-question-outline"
       title={`${formatDistance(distanceM)} from the other monuments`}
-      message="If this is not where the stone stands, clear the position."
+      message="If this is not where the stone stands, clear the location."
       actions={[
         { title: 'Keep', onPress: () => setIsAccepted(true) },
         { title: 'Clear it', onPress: onClear },

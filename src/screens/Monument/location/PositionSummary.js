@@ -26,7 +26,7 @@ export function PositionSummary({ position, isSearching, onClear }) {
   if (position.lat === null) {
     return (
       <AppText color="textMuted" style={styles.placeholder}>
-        {isSearching ? 'Looking for GPS…' : 'No position recorded'}
+        {isSearching ? 'Looking for GPS…' : 'No location recorded'}
       </AppText>
     );
   }
@@ -45,7 +45,7 @@ export function PositionSummary({ position, isSearching, onClear }) {
       </View>
       <IconButton
         icon="close-circle-outline"
-        label="Clear position"
+        label="Clear location"
         color="textMuted"
         onPress={onClear}
         style={styles.inset}
@@ -60,7 +60,7 @@ export function CaptureProgress({ remainingSeconds }) {
       <View style={styles.bar}>
         <ProgressBar
           fraction={1 - remainingSeconds / CAPTURE_SECONDS}
-          label="Finding the best position"
+          label="Finding the best location"
         />
       </View>
       <AppText variant="helper" color="textMuted" style={styles.countdown}>

@@ -4,7 +4,7 @@ import { formatAccuracy, isLowAccuracy } from '../../../location/positions.js';
 import { ROUTES } from '../../../navigation/routes.js';
 
 function describeProblem({ number, position }) {
-  if (position.lat === null) return `Monument ${number} has no position`;
+  if (position.lat === null) return `Monument ${number} has no location`;
   if (!isLowAccuracy(position)) return null;
   return `Monument ${number} has low accuracy (${formatAccuracy(position)})`;
 }
