@@ -1,13 +1,24 @@
-import { Zip, ZipDeflate } from 'fflate';
+import { Zip } from 'fflate';
+import { computeCrc32 } from '../../archive/computeCrc32.js';
 import { forEachPage } from '../forEachPage.js';
 
-// Level 0 wraps the bytes without compressing them: compression triples the time of an export in
-// an interpreter. The archive module's stored entries do not suit a workbook: readers built on
-// Java's ZipInputStream refuse a stored entry whose size follows its data.
-const DEFLATE_OPTIONS = { level: 0 };
+// The parts are deflate streams of uncompressed blocks (RFC 1951, section 3.2.4). Compression
+// triples the time of an export in an interpreter, and fflate's level 0 still copies byte by byte.
+// The archive module's stored entries do not suit a workbook: readers built on Java's
+// ZipInputStream refuse a stored entry whose size follows its data.
+const DEFLATE_METHOD = 8;
+const MAX_BLOCK_SIZE = 0xffff;
 
 // ZIP's earliest date, which Excel writes too.
 const PART_TIME = new Date(1980, 0, 1, 12);
+
+function createBlockHeader(size, isFinal) {
+  const header = new DataView(new ArrayBuffer(5));
+  header.setUint8(0, Number(isFinal));
+  header.setUint16(1, size, true);
+  header.setUint16(3, ~size, true);
+  return new Uint8Array(header.buffer);
+}
 
 /** Streams the XML parts of a workbook into a file `writer`. */
 export function createPartWriter(writer) {
@@ -17,11 +28,20 @@ export function createPartWriter(writer) {
     writer.write(bytes);
   });
 
-  function openPart(name) {
-    const entry = new ZipDeflate(name, DEFLATE_OPTIONS);
-    entry.mtime = PART_TIME;
+  function openPart(filename) {
+    const entry = { filename, compression: DEFLATE_METHOD, mtime: PART_TIME, size: 0, crc: 0 };
     zip.add(entry);
-    return (xml, isLast = false) => entry.push(encoder.encode(xml), isLast);
+    return function writeXml(xml, isLast = false) {
+      const bytes = encoder.encode(xml);
+      entry.size += bytes.length;
+      entry.crc = computeCrc32(bytes, entry.crc);
+      for (let offset = 0; offset < bytes.length; offset += MAX_BLOCK_SIZE) {
+        const block = bytes.subarray(offset, offset + MAX_BLOCK_SIZE);
+        entry.ondata(null, createBlockHeader(block.length, false), false);
+        entry.ondata(null, block, false);
+      }
+      if (isLast) entry.ondata(null, createBlockHeader(0, true), true);
+    };
   }
 
   return {
