@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import './browser/filterDirectionWarning.js';
 import { createDevEnvironment } from './createDevEnvironment.js';
 import { DevApp } from './DevApp.js';
 

@@ -9,9 +9,6 @@ const PAGE_STYLE = `
   div:has(+ input[role='switch']) { background-color: white !important; }
   * { scrollbar-width: none; }`;
 
-// The phone needs this property; react-native-web reports it and drops it.
-const DIRECTION_WARNING = /Invalid style property of "direction"/;
-
 export function adaptPage() {
   const style = document.createElement('style');
   style.textContent = PAGE_STYLE;
@@ -21,9 +18,4 @@ export function adaptPage() {
 
   // react-native-web's TextInput lacks this method of the phone's TextInput.
   HTMLTextAreaElement.prototype.setSelection = HTMLTextAreaElement.prototype.setSelectionRange;
-
-  const logError = console.error;
-  console.error = (...args) => {
-    if (!DIRECTION_WARNING.test(args[0])) logError(...args);
-  };
 }

@@ -8,7 +8,8 @@ function createParentDirectory(uri) {
 }
 
 function read(uri, offset, length) {
-  const bytes = new Uint8Array(length);
+  // The read fills the buffer, so it needs no zeroing.
+  const bytes = new Uint8Array(Buffer.allocUnsafeSlow(length).buffer);
   const descriptor = fs.openSync(fileURLToPath(uri), 'r');
   try {
     return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, length, offset));

@@ -1,5 +1,5 @@
-import { md5 } from '@noble/hashes/legacy';
-import { bytesToHex } from '@noble/hashes/utils';
+import { md5 } from '@noble/hashes/legacy.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
 import { computeCrc32 } from '../../src/archive/computeCrc32.js';
 import { listPhotos } from '../../src/backup/datasets.js';
 import { writeDataset } from '../../src/backup/restoreSource.js';
