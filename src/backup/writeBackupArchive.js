@@ -47,22 +47,34 @@ async function readPhotoBytes(files, path) {
 }
 
 /**
- * Returns false when the file is unreadable. It is read to its end before its entry starts, so that
- * a read error cannot leave half an entry: into memory or, when it is large, by the native MD5.
+ * Resolves to `addEntry(zip, onChunk)`, or to null when the file is unreadable. The file is read to
+ * its end first, so that a read error cannot leave half an entry: into memory or, when it is large,
+ * by the native MD5.
  */
-async function addPhoto(zip, files, photo, onChunk) {
+async function preparePhotoEntry(files, photo) {
   const path = getPhotoPath(photo.fileName);
   if ((photo.sizeBytes ?? files.getSize(path)) > MAX_BUFFERED_PHOTO_BYTES) {
-    if (files.getMd5(path) === null) return false;
+    if (files.getMd5(path) === null) return null;
     const { sizeBytes, crc32 } = photo;
-    await zip.addFile(path, files.openReader(path), { sizeBytes, crc32, onChunk });
-    return true;
+    return (zip, onChunk) =>
+      zip.addFile(path, files.openReader(path), { sizeBytes, crc32, onChunk });
   }
   const bytes = await readPhotoBytes(files, path);
-  if (bytes === null) return false;
+  if (bytes === null) return null;
   const crc32 = bytes.length === photo.sizeBytes ? photo.crc32 : null;
-  await zip.addBytes(path, bytes, { crc32, onChunk });
-  return true;
+  return (zip, onChunk) => zip.addBytes(path, bytes, { crc32, onChunk });
+}
+
+/** Returns the unreadable photos. The platform reads the next photo while one is being written. */
+async function addPhotos(zip, files, photos, onChunk) {
+  const prepareEntryAt = (index) => photos[index] && preparePhotoEntry(files, photos[index]);
+  const unreadablePhotos = [];
+  let addEntry = await prepareEntryAt(0);
+  for (const [index, photo] of photos.entries()) {
+    if (addEntry === null) unreadablePhotos.push(photo);
+    [addEntry] = await Promise.all([prepareEntryAt(index + 1), addEntry?.(zip, onChunk)]);
+  }
+  return unreadablePhotos;
 }
 
 /**
@@ -83,10 +95,7 @@ export function writeBackupArchive({ files, clock }, path, content, { signal, on
     await zip.addChunks(DATA_FILE_NAME, serializeDataset(dataset), { onChunk });
     writtenBytes = Math.max(writtenBytes, requiredBytes - photoFiles.sizeBytes);
 
-    const unreadablePhotos = [];
-    for (const photo of photoFiles.presentPhotos) {
-      if (!(await addPhoto(zip, files, photo, onChunk))) unreadablePhotos.push(photo);
-    }
+    const unreadablePhotos = await addPhotos(zip, files, photoFiles.presentPhotos, onChunk);
     zip.finish();
     return {
       archivedPhotoCount: photoFiles.presentPhotos.length - unreadablePhotos.length,

@@ -121,7 +121,8 @@ export function createFileStore(volume) {
       assertTransferable(from, to);
       volume.rename(getUri(from), getUri(to));
     },
-    readBytes: async (path) => getBytes(path),
+    readBytes: async (path) =>
+      volume.readAll && exists(path) ? volume.readAll(getUri(path), getSize(path)) : getBytes(path),
     readText: async (path) => new TextDecoder().decode(getBytes(path)),
     openReader,
     openWriter,

@@ -2,14 +2,29 @@ import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import { promisify } from 'node:util';
 
 function createParentDirectory(uri) {
   fs.mkdirSync(path.dirname(fileURLToPath(uri)), { recursive: true });
 }
 
+// The read fills the buffer, so it needs no zeroing.
+const allocateBytes = (length) => new Uint8Array(Buffer.allocUnsafeSlow(length).buffer);
+
+/** Reads on another thread, as expo-file-system's `bytes()` does. */
+async function readAll(uri, length) {
+  const bytes = allocateBytes(length);
+  const descriptor = fs.openSync(fileURLToPath(uri), 'r');
+  try {
+    const { bytesRead } = await promisify(fs.read)(descriptor, bytes, 0, length, 0);
+    return bytes.subarray(0, bytesRead);
+  } finally {
+    fs.closeSync(descriptor);
+  }
+}
+
 function read(uri, offset, length) {
-  // The read fills the buffer, so it needs no zeroing.
-  const bytes = new Uint8Array(Buffer.allocUnsafeSlow(length).buffer);
+  const bytes = allocateBytes(length);
   const descriptor = fs.openSync(fileURLToPath(uri), 'r');
   try {
     return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, length, offset));
@@ -42,6 +57,7 @@ export function createNodeVolume(directory) {
         .map((entry) => encodeURIComponent(entry.name));
     },
     read,
+    readAll,
     truncate(uri) {
       createParentDirectory(uri);
       fs.writeFileSync(fileURLToPath(uri), '');
