@@ -6,7 +6,7 @@ const MS_PER_DAY = 86_400_000;
 const DAYS_PER_JULIAN_CYCLE = 1461;
 const JULIAN_1_JANUARY_1968 = -718;
 
-export function fromGregorianDate({ year, month, day }) {
+function fromGregorianDate({ year, month, day }) {
   return new Date(0).setUTCFullYear(year, month - 1, day) / MS_PER_DAY;
 }
 

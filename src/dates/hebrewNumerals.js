@@ -1,5 +1,5 @@
 export const GERESH = '׳';
-export const GERSHAYIM = '״';
+const GERSHAYIM = '״';
 
 // prettier-ignore
 export const LETTER_VALUES = {
@@ -32,7 +32,7 @@ export function sortLettersByValue(letters) {
 }
 
 /** Adds a geresh after a single letter, or gershayim before the last of several. */
-export function addNumeralMark(letters) {
+function addNumeralMark(letters) {
   if (letters.length <= 1) return letters && letters + GERESH;
   return letters.slice(0, -1) + GERSHAYIM + letters.slice(-1);
 }
