@@ -84,6 +84,26 @@ export const scenarios = {
     await capture('restoring');
   },
 
+  async checking({ page }) {
+    await click(page, 'Restore from backup');
+    // The check lasts as long as the file chooser gets no answer.
+    const chooserPromise = page.waitForEvent('filechooser');
+    await click(page, 'Choose a file');
+    await chooserPromise;
+    await page.getByText('Checking the file…').waitFor();
+  },
+
+  async saving({ page, dev }) {
+    await openSettings({ page, dev });
+    await createBackup(page);
+    await page.evaluate(() => {
+      globalThis.devControls.services.files.pickDirectory = () => new Promise(() => {});
+    });
+    await page.getByRole('button', { name: /^Backup options/ }).click();
+    await click(page, 'Save to folder');
+    await page.getByText('Saving to folder…').waitFor();
+  },
+
   async reminder({ page, dev }) {
     await dev.loadSampleCatalog('small');
     await page.getByText(/not in a backup/).waitFor();
@@ -131,7 +151,11 @@ export const scenarios = {
     await dev.restartApp();
     await page.getByText(/^Snapshot from/).waitFor();
     await capture('plan');
+    await dev.stallDatabase();
     await click(page, 'Recover catalogs');
+    await page.getByText('Recovering…').waitFor();
+    await capture('busy');
+    await dev.stallDatabase(false);
     await page.getByText('Recovery complete').waitFor();
     await capture('report');
   },

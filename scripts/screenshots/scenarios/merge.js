@@ -78,7 +78,11 @@ export const scenarios = {
     await page.getByRole('button', { name: /^Backup from/ }).click();
     await page.getByText('Nothing to import').waitFor();
     await capture('identical');
+    await dev.stallDatabase();
     await page.getByRole('combobox', { name: 'Import into' }).selectOption('A new catalog');
+    await page.getByText('Comparing with this device…').waitFor();
+    await capture('comparing');
+    await dev.stallDatabase(false);
     await page.getByText('It will be called').waitFor();
     await capture('copy');
   },
