@@ -2,14 +2,12 @@ import { useState } from 'react';
 import { listBackups } from '../../backup/backupFiles.js';
 import { formatFileDetails, formatFileName } from '../../backup/describeBackups.js';
 import { AppText } from '../../components/AppText.js';
-import { Button } from '../../components/Button.js';
-import { ErrorBanner } from '../../components/ErrorBanner.js';
+import { ChooseFileBar } from '../../components/ChooseFileBar.js';
 import { FormScrollView } from '../../components/FormScrollView.js';
 import { ListCard, ListRow } from '../../components/ListRow.js';
-import { BottomBar, Screen } from '../../components/Screen.js';
+import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { StatusHeading } from '../../components/StatusHeading.js';
-import { TaskProgress } from '../../components/TaskProgress.js';
 import { useServices } from '../../hooks/useServices.js';
 import { IMPORT_MESSAGES } from './importMessages.js';
 
@@ -58,24 +56,8 @@ function StoredBackups({ task }) {
 
 /** `task` opens the `storedFile` that it is given, or else a picked file. */
 export function FileStep({ task }) {
-  const copyToCache = task.error?.code === 'NEEDS_COPY';
-  const pickTitle = copyToCache ? 'Choose the file again' : 'Choose a file';
-  const notice = task.error && (
-    <ErrorBanner error={task.error} title="Nothing was imported" messages={IMPORT_MESSAGES} />
-  );
   const footer = (
-    <BottomBar notice={notice}>
-      {task.isRunning ? (
-        <TaskProgress title="Checking the file…" task={task} />
-      ) : (
-        <Button
-          title={pickTitle}
-          icon="folder-open-outline"
-          variant="primary"
-          onPress={() => task.run({ copyToCache })}
-        />
-      )}
-    </BottomBar>
+    <ChooseFileBar task={task} errorTitle="Nothing was imported" errorMessages={IMPORT_MESSAGES} />
   );
 
   return (

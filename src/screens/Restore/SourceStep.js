@@ -5,13 +5,11 @@ import { formatFileDetails, formatFileName, formatFileTime } from '../../backup/
 import { listKeptStateFiles } from '../../backup/keptStates.js';
 import { REFUSAL_MESSAGES } from '../../backup/refusalMessages.js';
 import { AppText } from '../../components/AppText.js';
-import { Button } from '../../components/Button.js';
-import { ErrorBanner } from '../../components/ErrorBanner.js';
+import { ChooseFileBar } from '../../components/ChooseFileBar.js';
 import { FormScrollView } from '../../components/FormScrollView.js';
 import { ListCard, ListRow } from '../../components/ListRow.js';
-import { BottomBar, Screen } from '../../components/Screen.js';
+import { Screen } from '../../components/Screen.js';
 import { EmptyState } from '../../components/StateViews.js';
-import { TaskProgress } from '../../components/TaskProgress.js';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery.js';
 import { useServices } from '../../hooks/useServices.js';
 import { spacing } from '../../theme/tokens.js';
@@ -53,24 +51,7 @@ export function SourceStep({ task }) {
   // Listed on every render, because opening the picker can replace the oldest snapshot.
   const snapshots = listSnapshots(files);
   const keptStates = useDatabaseQuery(listKeptStateFiles).data ?? [];
-  const copyToCache = task.error?.code === 'NEEDS_COPY';
-
-  const footer = (
-    <BottomBar
-      notice={task.error && <ErrorBanner error={task.error} messages={REFUSAL_MESSAGES} />}
-    >
-      {task.isRunning ? (
-        <TaskProgress title="Checking the file…" task={task} />
-      ) : (
-        <Button
-          title={copyToCache ? 'Choose the file again' : 'Choose a file'}
-          icon="folder-open-outline"
-          variant="primary"
-          onPress={() => task.run({ copyToCache })}
-        />
-      )}
-    </BottomBar>
-  );
+  const footer = <ChooseFileBar task={task} errorMessages={REFUSAL_MESSAGES} />;
 
   return (
     <Screen footer={footer}>
